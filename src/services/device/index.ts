@@ -1,0 +1,5 @@
+export {
+  DeviceServicesProvider,
+  useDeviceServices,
+} from './DeviceServicesContext';
+export type * from './types';
