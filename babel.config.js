@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['FAREFOLD_SERVER_URL'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,75 @@
+"""Assembles the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import APIRouter, FastAPI
+
+from farefold.agencies.router import router as agencies_router
+from farefold.auth.router import router as auth_router
+from farefold.config import ServerConfig
+from farefold.database import Database
+from farefold.emails.router import router as emails_router
+from farefold.error_handlers import add_error_handlers
+from farefold.errors import ErrorResponse
+from farefold.imports.router import router as imports_router
+from farefold.live.router import router as live_router
+from farefold.overrides.router import router as overrides_router
+from farefold.reference.airports import load_airports
+from farefold.settings.router import router as settings_router
+from farefold.support.router import router as support_router
+from farefold.tickets.router import router as tickets_router
+from farefold.uploads.router import router as uploads_router
+from farefold.users.router import router as users_router
+
+MAX_BODY_BYTES = 64 * 1024
+# Routes are matched in this order, so the most requested come first.
+ROUTERS: list[APIRouter] = [
+    tickets_router,
+    agencies_router,
+    settings_router,
+    emails_router,
+    auth_router,
+    uploads_router,
+    overrides_router,
+    imports_router,
+    users_router,
+    support_router,
+    live_router,
+]
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a configuration, which is enough to describe them."""
+    app = FastAPI(
+        title="Farefold",
+        version=version("farefold"),
+        lifespan=_run_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            503: {"model": ErrorResponse, "description": "The database is unavailable."},
+        },
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(config: ServerConfig | None = None) -> FastAPI:
+    app = create_api()
+    app.state.config = config or ServerConfig()
+    app.state.database = Database(app.state.config.database_url)
+    return app
+
+
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    with app.state.database as database:
+        with database.read() as connection:
+            app.state.airports = load_airports(connection)
+        yield

@@ -1,0 +1,60 @@
+"""Converts every exception to the one error body, `{"code", "detail"}`."""
+
+import logging
+from collections.abc import Mapping
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc
+from starlette.exceptions import HTTPException
+
+from farefold.errors import ErrorCode, FarefoldError
+from farefold.fields import describe_validation_errors
+
+logger = logging.getLogger(__name__)
+
+HTTP_ERROR_CODES: dict[int, ErrorCode] = {
+    401: "invalid_token",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "too_large",
+}
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(FarefoldError)(_handle_refusal)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(exc.OperationalError)(_handle_unavailable_database)
+    app.exception_handler(exc.TimeoutError)(_handle_unavailable_database)
+
+
+def create_error_response(
+    status_code: int, code: ErrorCode, detail: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse({"code": code, "detail": detail}, status_code, headers)
+
+
+async def _handle_refusal(_request: Request, error: FarefoldError) -> JSONResponse:
+    return create_error_response(error.status_code, error.code, error.detail, error.headers)
+
+
+async def _handle_validation_error(
+    _request: Request, error: RequestValidationError
+) -> JSONResponse:
+    return create_error_response(422, "invalid_request", describe_validation_errors(error.errors()))
+
+
+async def _handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
+    return create_error_response(error.status_code, code, error.detail, error.headers)
+
+
+async def _handle_unavailable_database(
+    _request: Request, error: exc.SQLAlchemyError
+) -> JSONResponse:
+    logger.error("database unavailable: %s", error.__cause__ or error)
+    return create_error_response(
+        503, "unavailable", "the database is unavailable", {"Retry-After": "5"}
+    )
