@@ -1,0 +1,107 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "agencies",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("iata_code", sa.String(), nullable=True),
+        sa.Column("gst_number", sa.String(), nullable=True),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("mir_time_zone", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
+    )
+    op.create_table(
+        "airports",
+        sa.Column("iata", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("country", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("iata", name=op.f("pk_airports")),
+    )
+    op.create_table(
+        "pccs",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_pccs_agency_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pccs")),
+        sa.UniqueConstraint("agency_id", "code", name=op.f("uq_pccs_agency_id_code")),
+    )
+    op.create_table(
+        "sub_agencies",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("address1", sa.String(), nullable=False),
+        sa.Column("address2", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("logo_url", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_sub_agencies_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sub_agencies")),
+    )
+    with op.batch_alter_table("sub_agencies", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_sub_agencies_agency_id"), ["agency_id"], unique=False)
+
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("sub_agency_id", sa.String(), nullable=True),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=True),
+        sa.Column("role", sa.String(), nullable=False),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("default_pcc", sa.String(), nullable=True),
+        sa.Column("has_all_pccs", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_users_agency_id")),
+        sa.ForeignKeyConstraint(
+            ["sub_agency_id"], ["sub_agencies.id"], name=op.f("fk_users_sub_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_users_agency_id"), ["agency_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_users_sub_agency_id"), ["sub_agency_id"], unique=False)
+
+    op.create_table(
+        "sign_ins",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_ins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_ins")),
+    )
+    with op.batch_alter_table("sign_ins", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_sign_ins_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "user_pccs",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("pcc_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pcc_id"], ["pccs.id"], name=op.f("fk_user_pccs_pcc_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_pccs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "pcc_id", name=op.f("pk_user_pccs")),
+    )
+    with op.batch_alter_table("user_pccs", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_user_pccs_pcc_id"), ["pcc_id"], unique=False)
