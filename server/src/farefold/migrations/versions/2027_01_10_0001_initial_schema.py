@@ -30,6 +30,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("iata", name=op.f("pk_airports")),
     )
     op.create_table(
+        "change_events",
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("topic", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_change_events_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("agency_id", "topic", name=op.f("pk_change_events")),
+    )
+    op.create_table(
         "pccs",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("agency_id", sa.String(), nullable=False),
@@ -59,6 +69,19 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_sub_agencies_agency_id"), ["agency_id"], unique=False)
 
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(), nullable=True),
+        sa.Column("media_type", sa.String(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_uploads_agency_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    with op.batch_alter_table("uploads", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_uploads_agency_id"), ["agency_id"], unique=False)
+
+    op.create_table(
         "users",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("agency_id", sa.String(), nullable=False),
@@ -81,6 +104,61 @@ def upgrade() -> None:
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_users_agency_id"), ["agency_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_users_sub_agency_id"), ["sub_agency_id"], unique=False)
+
+    op.create_table(
+        "agency_settings",
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("toggles", sa.JSON(), nullable=False),
+        sa.Column("texts", sa.JSON(), nullable=False),
+        sa.Column("class_display", sa.String(), nullable=False),
+        sa.Column("markup_type", sa.String(), nullable=False),
+        sa.Column("markup_value", sa.String(), nullable=False),
+        sa.Column("tour_code", sa.String(), nullable=False),
+        sa.Column("brand_color", sa.String(), nullable=False),
+        sa.Column("logo_url", sa.String(), nullable=True),
+        sa.Column("header_banner_url", sa.String(), nullable=True),
+        sa.Column("footer_banner_url", sa.String(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_by", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_agency_settings_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"], ["users.id"], name=op.f("fk_agency_settings_updated_by")
+        ),
+        sa.PrimaryKeyConstraint("agency_id", name=op.f("pk_agency_settings")),
+    )
+    op.create_table(
+        "email_logs",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("ticket_id", sa.String(), nullable=False),
+        sa.Column("pnr", sa.String(), nullable=False),
+        sa.Column("ticket_numbers", sa.JSON(), nullable=False),
+        sa.Column("recipient", sa.String(), nullable=False),
+        sa.Column("format", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("error", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_email_logs_agency_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_email_logs_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_logs")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_email_logs_user_id_idempotency_key")
+        ),
+    )
+    with op.batch_alter_table("email_logs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_email_logs_agency_id_pnr"), ["agency_id", "pnr"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_email_logs_status"), ["status"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_email_logs_user_id_created_at"), ["user_id", "created_at"], unique=False
+        )
 
     op.create_table(
         "sign_ins",
