@@ -1,12 +1,16 @@
+import re
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AwareDatetime, EmailStr, Field
+from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, model_validator
 
 from farefold.fields import Line, MarkupValue, Paragraph, Schema, UploadUrl
 
 MAX_TERMS_LENGTH = 1000
 MAX_MARKUP_PERCENT = 100
+WEBSITE_PATTERN = re.compile(
+    r"(https?://)?([^\s/:@.?#]+\.)+[^\s/:@.?#]{2,}(:\d+)?([/?#]\S*)?", re.I
+)
 
 ClassDisplay = Literal["rbd", "cabin", "both"]
 MarkupType = Literal["fixed", "percent"]
@@ -14,6 +18,12 @@ MarkupType = Literal["fixed", "percent"]
 BrandColor = Literal[
     "#14509e", "#0f5c63", "#1d5c34", "#8a3b0a", "#9b1c2c", "#82205e", "#4b3591", "#2b3340"
 ]
+
+
+def _check_website(website: str) -> str:
+    if website and not WEBSITE_PATTERN.fullmatch(website):
+        raise ValueError("must be a web address, such as example.com or https://example.com/help")
+    return website
 
 
 class Toggles(Schema):
@@ -43,7 +53,7 @@ class Texts(Schema):
     city: Line
     phone: Line
     email: EmailStr | Literal[""]
-    website: Line
+    website: Annotated[Line, AfterValidator(_check_website)]
     gst_label: Line
     header_text: Line
     footer_text: Line
@@ -68,6 +78,14 @@ class SettingsValues(Schema):
 
 class AgencySettingsUpdate(SettingsValues):
     updated_at: AwareDatetime | None = Field(description="The value that the form was loaded with.")
+
+    @model_validator(mode="after")
+    def check_markup_percent(self) -> Self:
+        if self.markup_type == "percent" and self.markup_value > MAX_MARKUP_PERCENT:
+            raise ValueError(
+                f"markup_value must be at most {MAX_MARKUP_PERCENT} when markup_type is percent"
+            )
+        return self
 
 
 class AgencySettings(SettingsValues):

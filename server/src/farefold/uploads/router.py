@@ -1,0 +1,35 @@
+from fastapi import APIRouter, UploadFile
+
+from farefold.auth.dependencies import Administrator, SignedInCaller
+from farefold.dependencies import DatabaseDependency
+from farefold.errors import TooLargeError
+from farefold.fields import Id
+from farefold.uploads import service
+from farefold.uploads.images import normalize_image
+from farefold.uploads.route import UploadRoute
+from farefold.uploads.schemas import UploadedImage
+
+MAX_IMAGE_BYTES = 1024 * 1024
+MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+router = APIRouter(tags=["uploads"], route_class=UploadRoute)
+
+
+@router.post(
+    "/uploads", status_code=201, max_body_size=MAX_IMAGE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
+)
+def upload_image(
+    file: UploadFile, caller: Administrator, database: DatabaseDependency
+) -> UploadedImage:
+    content = file.file.read()
+    if len(content) > MAX_IMAGE_BYTES:
+        raise TooLargeError(f"file has {len(content)} bytes, but the limit is {MAX_IMAGE_BYTES}")
+    image = normalize_image(content)
+    with database.write() as connection:
+        return service.store_upload(connection, caller.agency_id, image)
+
+
+@router.get("/uploads/{upload_id}")
+def get_image(upload_id: Id, caller: SignedInCaller, database: DatabaseDependency) -> UploadedImage:
+    with database.read() as connection:
+        return service.get_upload(connection, caller.agency_id, upload_id)
