@@ -1,3 +1,5 @@
+import { FakeWebSocket } from '../fake-api/FakeWebSocket';
+
 jest.mock(
   'react-native-safe-area-context',
   () =>
@@ -5,3 +7,9 @@ jest.mock(
       'react-native-safe-area-context/jest/mock',
     ).default,
 );
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});

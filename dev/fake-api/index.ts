@@ -1,0 +1,5 @@
+export { buildMe, buildPcc, TEST_LOGIN, TEST_TOKEN } from './accounts';
+export { createFakeApi, type FakeApi } from './createFakeApi';
+export { FAQ_ENTRIES } from './defaultResponders';
+export { FakeWebSocket } from './FakeWebSocket';
+export { Refusal, type Responders } from './routes';

@@ -1,0 +1,3 @@
+export * from '../fake-api';
+export { createFakeDevice, type FakeDevice } from './createFakeDevice';
+export * from './renderApp';

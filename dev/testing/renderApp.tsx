@@ -1,0 +1,73 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import axios from 'axios';
+
+import App from '../../App';
+import type { LiveMessage } from '../../src/services/api/types';
+import {
+  createFakeApi,
+  type FakeApi,
+  FakeWebSocket,
+  type Responders,
+  TEST_TOKEN,
+} from '../fake-api';
+import { createFakeDevice, type FakeDevice } from './createFakeDevice';
+
+export const SERVER_URL = 'https://api.farefold.example';
+
+// The first render of a test file loads and transforms most of React Native.
+configure({ asyncUtilTimeout: 10_000 });
+
+interface RenderOptions {
+  responders?: Responders;
+  /** Replaces `responders`, for a route that has to fail from the first request. */
+  api?: FakeApi;
+  signedIn?: boolean;
+  /** Replaces `signedIn`, for a device that has to be prepared before the start. */
+  device?: FakeDevice;
+}
+
+/** Renders the whole app on the fake API and a fake device. */
+export async function renderApp({
+  responders,
+  api = createFakeApi(responders),
+  signedIn = true,
+  device = createFakeDevice(signedIn ? TEST_TOKEN.access_token : null),
+}: RenderOptions = {}): Promise<{ api: FakeApi; device: FakeDevice }> {
+  axios.defaults.adapter = api.adapter;
+  await renderAsync(<App deviceServices={device} serverUrl={SERVER_URL} />);
+  return { api, device };
+}
+
+/** Waits for the control with this accessible name, then presses it. */
+export async function press(
+  name: string | RegExp,
+  role: string | RegExp = /^(button|radio|checkbox|switch|tab)$/,
+): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Waits for the field with this label, then replaces its text. */
+export async function fillField(label: string, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function setOnline(
+  device: FakeDevice,
+  isOnline: boolean,
+): Promise<void> {
+  await act(async () => device.setOnline(isOnline));
+}
+
+export async function sendLiveMessage(
+  topic: LiveMessage['topic'],
+): Promise<void> {
+  await act(async () => FakeWebSocket.getLatest().simulateMessage({ topic }));
+}

@@ -1,0 +1,147 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+import { DiscardDialog } from './UnsavedChangesGuard';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Set to false for rows, which bring their own margin. */
+  padded?: boolean;
+  /** Stays in view below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  hasUnsavedChanges = false,
+  padded = true,
+  footer,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const requestClose = () =>
+    hasUnsavedChanges ? setIsAskingToDiscard(true) : onClose();
+
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.frame, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          style={[styles.backdrop, { minHeight: insets.top + spacing.page }]}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+          onAccessibilityEscape={requestClose}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="section">
+                {title}
+              </Text>
+              {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+            </View>
+            <IconButton
+              filled
+              icon="close"
+              label={t('common.close')}
+              onPress={requestClose}
+            />
+          </View>
+          <OfflineBanner />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={padded ? styles.content : styles.rows}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <DiscardDialog
+        visible={isAskingToDiscard}
+        onDiscard={() => {
+          setIsAskingToDiscard(false);
+          onClose();
+        }}
+        onCancel={() => setIsAskingToDiscard(false)}
+      />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.page,
+    paddingTop: 16,
+    paddingBottom: 8,
+  },
+  titles: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  content: {
+    gap: 16,
+    paddingHorizontal: spacing.page,
+    paddingTop: 8,
+    paddingBottom: spacing.page,
+  },
+  rows: {
+    paddingHorizontal: spacing.page - spacing.cardPadding,
+    paddingBottom: 12,
+  },
+  footer: { gap: 8, paddingHorizontal: spacing.page, paddingBottom: 16 },
+});

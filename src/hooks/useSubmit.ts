@@ -1,0 +1,50 @@
+import { useEffect, useRef } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { describeError } from '../services/api/describeError';
+import { ApiError, type ApiErrorCode } from '../services/api/errors';
+
+/**
+ * Returns the handler for a form's button and return key. It validates, then awaits `onValid`,
+ * and ignores calls in the meantime. An `ApiError` is left to the mutation's `error` to show.
+ */
+export function useSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  onValid: (values: Values) => Promise<unknown>,
+): () => Promise<void> {
+  const isSubmitting = useRef(false);
+  return async () => {
+    if (isSubmitting.current) {
+      return;
+    }
+    isSubmitting.current = true;
+    try {
+      await form.handleSubmit(onValid)();
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+    } finally {
+      isSubmitting.current = false;
+    }
+  };
+}
+
+/**
+ * Shows a mutation's `error` below the field that `fieldNames` gives for its code. Returns any
+ * other error, for an `ErrorNotice`.
+ */
+export function useServerErrors<Values extends FieldValues>(
+  { setError }: UseFormReturn<Values>,
+  error: Error | null,
+  fieldNames: Partial<Record<ApiErrorCode, FieldPath<Values>>>,
+): Error | null {
+  const fieldName =
+    error instanceof ApiError ? fieldNames[error.code] : undefined;
+  useEffect(() => {
+    if (fieldName) {
+      setError(fieldName, { message: describeError(error) });
+    }
+  }, [error, fieldName, setError]);
+  return fieldName ? null : error;
+}

@@ -1,0 +1,51 @@
+export const common = {
+  appName: 'Farefold',
+  tabs: {
+    tickets: 'Tickets',
+    controlPanel: 'Control Panel',
+    profile: 'Profile',
+    help: 'Help',
+  },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  signOut: 'Sign out',
+  loading: 'Loading',
+  loadFailed: "This didn't load",
+  clearSearch: 'Clear search',
+  showText: 'Show characters',
+  hideText: 'Hide characters',
+  counter: '{{length}} / {{maxLength}}',
+  tooLong: 'Use {{maxLength}} characters or fewer.',
+  emailRequired: 'Enter an email address.',
+  emailInvalid: 'Enter an address like name@agency.example.',
+  passwordTooShort: 'Use at least {{minLength}} characters.',
+  passwordHint: 'At least {{minLength}} characters. A few words work well.',
+  offline: {
+    banner: "You're offline",
+    title: 'This needs a connection',
+    message: 'It comes back as soon as you reconnect.',
+    stillOffline: 'Still no connection.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you've entered here will be lost.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  start: {
+    offlineTitle: 'Farefold needs a connection',
+    offlineMessage:
+      'Nothing is kept on this phone. You can carry on as soon as you reconnect.',
+    errorTitle: "Your account didn't load",
+  },
+  crash: {
+    title: 'Something went wrong',
+    message:
+      "Farefold couldn't show that screen. Your tickets and saved settings are safe.",
+    restart: 'Start again',
+  },
+} as const;

@@ -1,0 +1,6 @@
+export { auth } from './auth';
+export { common } from './common';
+export { documents } from './documents';
+export { errors } from './errors';
+export { help } from './help';
+export { travel } from './travel';

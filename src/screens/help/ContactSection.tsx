@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Button, Row, RowGroup, Section, Sheet, Text } from '../../components';
+import { useMe } from '../../hooks/useMe';
+import { useDeviceServices } from '../../services/device';
+
+export function ContactSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sharing } = useDeviceServices();
+  const { agency, support_email: supportEmail } = useMe();
+  const [isAddressShown, setIsAddressShown] = useState(false);
+
+  function openMailComposer() {
+    const subject = t('help.contact.subject', { agencyName: agency.name });
+    // canOpenURL needs declared URL schemes; openURL rejects when there is no mail app.
+    Linking.openURL(
+      `mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`,
+    ).catch(() => setIsAddressShown(true));
+  }
+
+  return (
+    <Section title={t('help.contact.title')}>
+      <RowGroup>
+        <Row
+          icon="email-outline"
+          title={t('help.contact.support')}
+          subtitle={supportEmail}
+          onPress={openMailComposer}
+        />
+        <Row
+          icon="message-text-outline"
+          title={t('help.feedback.title')}
+          subtitle={t('help.feedback.subtitle')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </RowGroup>
+      <Sheet
+        visible={isAddressShown}
+        title={t('help.contact.noMailAppTitle')}
+        subtitle={t('help.contact.noMailAppMessage')}
+        onClose={() => setIsAddressShown(false)}
+      >
+        <Text selectable centered variant="section" color="primary">
+          {supportEmail}
+        </Text>
+        <Button
+          variant="tonal"
+          icon="share-variant-outline"
+          label={t('help.contact.shareAddress')}
+          onPress={() => sharing.shareText(supportEmail)}
+        />
+      </Sheet>
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import type { AxiosError } from 'axios';
+
+import type { ErrorResponse } from './types';
+
+type ClientErrorCode = 'offline' | 'timeout' | 'unreachable' | 'unexpected';
+export type ApiErrorCode = ErrorResponse['code'] | ClientErrorCode;
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** A failed request. `message` is technical; `describeError` gives the user's words. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    /** From the Retry-After header. */
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function convertAxiosError(
+  error: AxiosError<Partial<ErrorResponse> | null>,
+): ApiError {
+  const { response } = error;
+  if (!response) {
+    const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+    return new ApiError(code, error.message);
+  }
+  // A proxy in front of the server answers without the API's error body.
+  const fallbackCode = GATEWAY_STATUSES.includes(response.status)
+    ? 'unreachable'
+    : 'unexpected';
+  return new ApiError(
+    response.data?.code ?? fallbackCode,
+    response.data?.detail ?? error.message,
+    Number(response.headers['retry-after']) || undefined,
+  );
+}
