@@ -49,7 +49,9 @@ export type UserInvitation = Schemas['UserInvitation'];
 export type UserUpdate = Schemas['UserUpdate'];
 
 export type BrandColor = AgencySettings['brand_color'];
+export type ClassDisplay = AgencySettings['class_display'];
 export type DocumentFormat = EmailLog['format'];
 export type ErrorCode = ErrorResponse['code'];
 export type Role = User['role'];
+export type SettingsValues = Omit<AgencySettings, `updated_${string}`>;
 export type TicketStatus = Passenger['status'];
