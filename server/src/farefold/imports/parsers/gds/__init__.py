@@ -1,0 +1,1 @@
+"""What the three GDS record formats share."""
