@@ -5,16 +5,23 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import APIRouter, FastAPI
+from starlette.types import ASGIApp
 
+from farefold.agencies.pcc_router import router as pccs_router
 from farefold.agencies.router import router as agencies_router
+from farefold.agencies.sub_agency_router import router as sub_agencies_router
 from farefold.auth.router import router as auth_router
 from farefold.config import ServerConfig
 from farefold.database import Database
 from farefold.emails.router import router as emails_router
 from farefold.error_handlers import add_error_handlers
 from farefold.errors import ErrorResponse
+from farefold.health import router as health_router
 from farefold.imports.router import router as imports_router
+from farefold.jobs import run_jobs
+from farefold.live.hub import LiveHub
 from farefold.live.router import router as live_router
+from farefold.middleware import RequestMiddleware
 from farefold.overrides.router import router as overrides_router
 from farefold.reference.airports import load_airports
 from farefold.settings.router import router as settings_router
@@ -34,15 +41,24 @@ ROUTERS: list[APIRouter] = [
     uploads_router,
     overrides_router,
     imports_router,
+    pccs_router,
+    sub_agencies_router,
     users_router,
     support_router,
     live_router,
+    health_router,
 ]
+
+
+class Application(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # add_middleware would put it inside the layers that send the 413 and 500 responses.
+        return RequestMiddleware(super().build_middleware_stack())
 
 
 def create_api() -> FastAPI:
     """Return the routes without a configuration, which is enough to describe them."""
-    app = FastAPI(
+    app = Application(
         title="Farefold",
         version=version("farefold"),
         lifespan=_run_lifespan,
@@ -69,7 +85,8 @@ def create_app(config: ServerConfig | None = None) -> FastAPI:
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    with app.state.database as database:
+    with app.state.database as database, run_jobs(database):
         with database.read() as connection:
             app.state.airports = load_airports(connection)
-        yield
+        async with LiveHub(database) as app.state.live_hub:
+            yield

@@ -1,12 +1,16 @@
 """Settings, read from `FAREFOLD_*` environment variables."""
 
+from contextlib import suppress
 from typing import Literal
 
 from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+SECRET_KEY_HINT = "generate one with `openssl rand -hex 32`"
 
 
 class DatabaseConfig(BaseSettings):
@@ -18,15 +22,29 @@ class DatabaseConfig(BaseSettings):
 
     database_url: str = "sqlite:///farefold.sqlite3"
 
+    @field_validator("database_url")
+    @classmethod
+    def refuse_unsupported_database_url(cls, database_url: str) -> str:
+        with suppress(ArgumentError, ValueError):
+            url = make_url(database_url)
+            is_sqlite_file = url.drivername == "sqlite" and url.database not in {
+                None,
+                "",
+                ":memory:",
+            }
+            if is_sqlite_file or url.get_backend_name() in {"postgresql", "postgres"}:
+                return database_url
+        raise ValueError("must be sqlite:///PATH or postgresql://USER:PASSWORD@HOST/DATABASE")
+
 
 class ServerConfig(DatabaseConfig):
-    secret_key: SecretStr
-    smtp_host: str
+    secret_key: SecretStr = Field(description=SECRET_KEY_HINT)
+    smtp_host: str = Field(description="the host name of the SMTP server")
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: EmailStr
+    smtp_sender: EmailStr = Field(description="the address that emails are sent from")
     smtp_timeout_seconds: float = Field(default=60, gt=0, le=120)
     support_email: EmailStr | None = None
     trusted_proxies: str = "127.0.0.1"
@@ -40,8 +58,7 @@ class ServerConfig(DatabaseConfig):
             or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
         ):
             raise ValueError(
-                f"must be at least {MIN_SECRET_KEY_LENGTH} random characters; "
-                "generate one with `openssl rand -hex 32`"
+                f"must be at least {MIN_SECRET_KEY_LENGTH} random characters; {SECRET_KEY_HINT}"
             )
         return secret_key
 

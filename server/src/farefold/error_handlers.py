@@ -28,6 +28,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_error)
     app.exception_handler(exc.OperationalError)(_handle_unavailable_database)
     app.exception_handler(exc.TimeoutError)(_handle_unavailable_database)
+    app.exception_handler(Exception)(_handle_unexpected_error)
 
 
 def create_error_response(
@@ -57,4 +58,10 @@ async def _handle_unavailable_database(
     logger.error("database unavailable: %s", error.__cause__ or error)
     return create_error_response(
         503, "unavailable", "the database is unavailable", {"Retry-After": "5"}
+    )
+
+
+async def _handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    return create_error_response(
+        500, "internal_error", "unexpected error; the log has it under the X-Request-ID header"
     )

@@ -1,12 +1,29 @@
 from datetime import date, datetime
 from typing import Literal
 
-from pydantic import EmailStr, Field
+from pydantic import EmailStr, Field, field_validator
 
-from farefold.fields import CurrencyCode, Line, PccCode, RequiredLine, Schema, UploadUrl
+from farefold.agencies.identifiers import parse_gstin, parse_iata_code, parse_time_zone
+from farefold.auth.schemas import NewPassword
+from farefold.fields import (
+    CurrencyCode,
+    Line,
+    PccCode,
+    RequiredLine,
+    Schema,
+    SignInEmail,
+    UploadUrl,
+)
 from farefold.users.schemas import User
 
 MirTimeZone = Literal["utc", "local"]
+
+
+class AgencyCreate(Schema):
+    name: RequiredLine
+    admin_name: RequiredLine
+    admin_email: SignInEmail
+    password: NewPassword
 
 
 class AgencyUpdate(Schema):
@@ -15,6 +32,21 @@ class AgencyUpdate(Schema):
     currency: CurrencyCode
     time_zone: Line = Field(description="An IANA time zone.")
     mir_time_zone: MirTimeZone
+
+    @field_validator("iata_code")
+    @classmethod
+    def validate_iata_code(cls, value: str | None) -> str | None:
+        return parse_iata_code(value) if value else None
+
+    @field_validator("gst_number")
+    @classmethod
+    def validate_gst_number(cls, value: str | None) -> str | None:
+        return parse_gstin(value) if value else None
+
+    @field_validator("time_zone")
+    @classmethod
+    def validate_time_zone(cls, value: str) -> str:
+        return parse_time_zone(value)
 
 
 class Agency(Schema):
@@ -51,6 +83,11 @@ class SubAgencyUpdate(Schema):
     phone: Line
     email: EmailStr | Literal[""]
     logo_url: UploadUrl | None
+
+    @field_validator("email", mode="before")
+    @classmethod
+    def strip_email(cls, value: object) -> object:
+        return value.strip() if isinstance(value, str) else value
 
 
 class SubAgency(Schema):

@@ -1,4 +1,4 @@
-"""The signed-in user of a request, read from the database each time so that changes apply at once."""
+"""The signed-in user, read from the database on each request so that changes apply at once."""
 
 from dataclasses import dataclass
 from zoneinfo import ZoneInfo

@@ -4,8 +4,8 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from farefold.auth.caller import Caller, load_caller
-from farefold.auth.tokens import read_sign_in_id
-from farefold.dependencies import DatabaseDependency, get_config
+from farefold.auth.tokens import read_token_claims
+from farefold.dependencies import ConfigDependency, DatabaseDependency, get_config
 from farefold.errors import ForbiddenError
 
 _access_token_scheme = HTTPBearer(scheme_name="AccessToken")
@@ -16,7 +16,8 @@ async def get_sign_in_id(
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(_access_token_scheme)],
 ) -> str:
     config = await get_config(request)
-    return read_sign_in_id(config.secret_key.get_secret_value(), credentials.credentials)
+    secret_key = config.secret_key.get_secret_value()
+    return read_token_claims(secret_key, credentials.credentials).sign_in_id
 
 
 SignInId = Annotated[str, Depends(get_sign_in_id)]
@@ -37,3 +38,18 @@ async def get_administrator(caller: SignedInCaller) -> Caller:
 
 
 Administrator = Annotated[Caller, Depends(get_administrator)]
+
+
+async def get_secret_key(config: ConfigDependency) -> str:
+    return config.secret_key.get_secret_value()
+
+
+SecretKey = Annotated[str, Depends(get_secret_key)]
+
+
+async def get_client_host(request: Request) -> str:
+    """Return the client's IP address, which uvicorn takes from a trusted proxy's headers."""
+    return request.client.host if request.client else ""
+
+
+ClientHost = Annotated[str, Depends(get_client_host)]

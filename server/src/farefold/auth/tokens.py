@@ -30,11 +30,11 @@ def create_access_token(secret_key: str, sign_in_id: str, sign_in_expiry: dateti
     )
 
 
-def read_sign_in_id(secret_key: str, token: str) -> str:
+def read_token_claims(secret_key: str, token: str) -> TokenClaims:
     claims = _verify_signature(secret_key, token)
     if claims.expiry_timestamp <= clock.get_utc_now().timestamp():
         raise UnauthorizedError("the access token has expired")
-    return claims.sign_in_id
+    return claims
 
 
 @lru_cache(maxsize=4096)

@@ -7,6 +7,7 @@ from alembic.script import ScriptDirectory
 
 from farefold.database import Database
 from farefold.reference.airports import refresh_airports
+from farefold.support.faq import refresh_faq
 
 
 def migrate_database(database_url: str) -> None:
@@ -15,6 +16,7 @@ def migrate_database(database_url: str) -> None:
     command.upgrade(config, "head")
     with Database(database_url) as database, database.write() as connection:
         refresh_airports(connection)
+        refresh_faq(connection)
 
 
 def has_pending_migrations(database: Database) -> bool:
