@@ -1,5 +1,8 @@
 import type { LiveMessage } from '../../src/services/api/types';
 
+const NORMAL_CLOSURE = 1000;
+const ABNORMAL_CLOSURE = 1006;
+
 /** Replaces the global WebSocket in Jest. A test plays the server through the `simulate` methods. */
 export class FakeWebSocket {
   static readonly CONNECTING = 0;
@@ -11,7 +14,7 @@ export class FakeWebSocket {
   readonly sentMessages: unknown[] = [];
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
-  onclose: (() => void) | null = null;
+  onclose: ((event: { code: number }) => void) | null = null;
 
   constructor(readonly url: string) {
     FakeWebSocket.instances.push(this);
@@ -30,8 +33,12 @@ export class FakeWebSocket {
   }
 
   close(): void {
+    this.simulateClose(NORMAL_CLOSURE);
+  }
+
+  simulateClose(code = ABNORMAL_CLOSURE): void {
     this.readyState = FakeWebSocket.CLOSED;
-    this.onclose?.();
+    this.onclose?.({ code });
   }
 
   simulateOpen(): void {

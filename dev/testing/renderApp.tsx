@@ -18,10 +18,11 @@ import {
 } from '../fake-api';
 import { createFakeDevice, type FakeDevice } from './createFakeDevice';
 
-export const SERVER_URL = 'https://api.farefold.example';
+const SERVER_URL = 'https://api.farefold.example';
+const SETTLE_TIME_MS = 10;
 
-// The first render of a test file loads and transforms most of React Native.
-configure({ asyncUtilTimeout: 10_000 });
+// Simulated time, which has to cover a query's retry and a few polls.
+configure({ asyncUtilTimeout: 5000 });
 
 interface RenderOptions {
   responders?: Responders;
@@ -32,13 +33,27 @@ interface RenderOptions {
   device?: FakeDevice;
 }
 
-/** Renders the whole app on the fake API and a fake device. */
+/** Moves the fake clock on, and renders the updates that become due. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, then renders the responses that the fake API gives at once. */
+async function perform(action: () => void): Promise<void> {
+  await act(async () => {
+    action();
+  });
+  await advanceTime(SETTLE_TIME_MS);
+}
+
+/** Renders the whole app on the fake API, a fake device and Jest's fake timers. */
 export async function renderApp({
   responders,
   api = createFakeApi(responders),
   signedIn = true,
   device = createFakeDevice(signedIn ? TEST_TOKEN.access_token : null),
 }: RenderOptions = {}): Promise<{ api: FakeApi; device: FakeDevice }> {
+  jest.useFakeTimers();
   axios.defaults.adapter = api.adapter;
   await renderAsync(<App deviceServices={device} serverUrl={SERVER_URL} />);
   return { api, device };
@@ -50,24 +65,24 @@ export async function press(
   role: string | RegExp = /^(button|radio|checkbox|switch|tab)$/,
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await perform(() => fireEvent.press(control));
 }
 
 /** Waits for the field with this label, then replaces its text. */
 export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await perform(() => fireEvent.changeText(field, text));
 }
 
 export async function setOnline(
   device: FakeDevice,
   isOnline: boolean,
 ): Promise<void> {
-  await act(async () => device.setOnline(isOnline));
+  await perform(() => device.setOnline(isOnline));
 }
 
 export async function sendLiveMessage(
   topic: LiveMessage['topic'],
 ): Promise<void> {
-  await act(async () => FakeWebSocket.getLatest().simulateMessage({ topic }));
+  await perform(() => FakeWebSocket.getLatest().simulateMessage({ topic }));
 }

@@ -53,8 +53,8 @@ export function useLiveUpdates(): void {
       serverUrl,
       getToken,
       onMessage: message => applyMessage(queryClient, message),
-      // The server closes the socket of a revoked token; the 401 of this request signs out.
-      onDisconnect: () =>
+      // A slow handshake is refused in the same way, so the 401 of a request decides.
+      onTokenRefused: () =>
         queryClient.invalidateQueries(
           { queryKey: queryKeys.me },
           { cancelRefetch: false },

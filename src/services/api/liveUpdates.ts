@@ -1,5 +1,6 @@
 import type { LiveMessage } from './types';
 
+const INVALID_TOKEN_CLOSE_CODE = 4401;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -7,7 +8,7 @@ interface LiveConnectionOptions {
   serverUrl: string;
   getToken: () => string | null;
   onMessage: (message: LiveMessage) => void;
-  onDisconnect: () => void;
+  onTokenRefused: () => void;
 }
 
 export interface LiveConnection {
@@ -30,7 +31,7 @@ export function openLiveConnection({
   serverUrl,
   getToken,
   onMessage,
-  onDisconnect,
+  onTokenRefused,
 }: LiveConnectionOptions): LiveConnection {
   const url = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live`;
   let socket: WebSocket;
@@ -51,10 +52,12 @@ export function openLiveConnection({
       failureCount = 0;
       onMessage(JSON.parse(event.data));
     };
-    socket.onclose = () => {
+    socket.onclose = event => {
       reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
       failureCount += 1;
-      onDisconnect();
+      if (event.code === INVALID_TOKEN_CLOSE_CODE) {
+        onTokenRefused();
+      }
     };
   }
 

@@ -1,0 +1,49 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { press, renderComponent } from '../../../dev/testing';
+import { Sheet, Text } from '..';
+
+async function renderSheet({
+  hasUnsavedChanges,
+}: {
+  hasUnsavedChanges: boolean;
+}) {
+  const onClose = jest.fn();
+  await renderComponent(
+    <Sheet
+      visible
+      title="Add PCC"
+      hasUnsavedChanges={hasUnsavedChanges}
+      onClose={onClose}
+    >
+      <Text>Form</Text>
+    </Sheet>,
+  );
+  return onClose;
+}
+
+test('an unchanged sheet closes at once', async () => {
+  const onClose = await renderSheet({ hasUnsavedChanges: false });
+
+  await press('Close');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("Android's back button asks before closing a changed sheet", async () => {
+  const onClose = await renderSheet({ hasUnsavedChanges: true });
+
+  fireEvent(screen.getByText('Form'), 'requestClose');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('Discard closes a changed sheet', async () => {
+  const onClose = await renderSheet({ hasUnsavedChanges: true });
+
+  await press('Close');
+  await press('Discard');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
