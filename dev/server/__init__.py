@@ -1,0 +1,1 @@
+"""The development server: the real application, a seeded database and an SMTP sink."""
