@@ -284,7 +284,7 @@ def upgrade() -> None:
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("agency_id", sa.String(), nullable=False),
         sa.Column("user_id", sa.String(), nullable=False),
-        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("request_hash", sa.String(), nullable=True),
         sa.Column("ticket_id", sa.String(), nullable=False),
         sa.Column("pnr", sa.String(), nullable=False),
         sa.Column("ticket_numbers", sa.JSON(), nullable=False),
@@ -292,6 +292,7 @@ def upgrade() -> None:
         sa.Column("format", sa.String(), nullable=False),
         sa.Column("status", sa.String(), nullable=False),
         sa.Column("error", sa.String(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["agency_id"], ["agencies.id"], name=op.f("fk_email_logs_agency_id")
@@ -299,14 +300,16 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_email_logs_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_email_logs")),
         sa.UniqueConstraint(
-            "user_id", "idempotency_key", name=op.f("uq_email_logs_user_id_idempotency_key")
+            "user_id", "request_hash", name=op.f("uq_email_logs_user_id_request_hash")
         ),
     )
     with op.batch_alter_table("email_logs", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_email_logs_agency_id_pnr"), ["agency_id", "pnr"], unique=False
         )
-        batch_op.create_index(batch_op.f("ix_email_logs_status"), ["status"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_email_logs_lease_expires_at"), ["lease_expires_at"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_email_logs_user_id_created_at"), ["user_id", "created_at"], unique=False
         )
