@@ -13,8 +13,8 @@ from farefold.fields import describe_validation_errors
 
 MAX_LINE_LENGTH = 10_000
 MAX_RECORD_LINE_COUNT = 20_000
-# The second alternative is the text after the last terminator, which can be empty.
-LINE = re.compile(r"([^\r\n]*)(?:\r\n|\r|\n)|([^\r\n]*)\Z")
+# CR CR LF is a CRLF that a text-mode transfer converted again. The last line has no terminator.
+LINE = re.compile(r"(?P<text>[^\r\n]*)(?P<terminator>\r\r\n|\r\n|\r|\n)?")
 # Form feeds separate records; NUL and Ctrl-Z pad files that passed through a print spooler.
 PADDING_CHARACTERS = "\f\x00\x1a"
 LATIN1_UTF8_BOM = "\xef\xbb\xbf"
@@ -99,7 +99,7 @@ def split_records(text: str, record_start: re.Pattern[str]) -> Iterator[list[Lin
     """Yield the lines of each record. A record that ends in a terminator ends in a blank line."""
     lines: list[Line] = []
     for number, match in enumerate(LINE.finditer(text), start=1):
-        line_text = (match[1] or match[2] or "").strip(PADDING_CHARACTERS)
+        line_text = match["text"].strip(PADDING_CHARACTERS)
         line = Line(number, line_text.removeprefix(LATIN1_UTF8_BOM))
         if len(line.text) > MAX_LINE_LENGTH:
             raise line.build_error(f"the line is longer than {MAX_LINE_LENGTH} characters")
@@ -111,7 +111,7 @@ def split_records(text: str, record_start: re.Pattern[str]) -> Iterator[list[Lin
             lines = [Line(number, line.text.lstrip())]
         elif lines:
             lines.append(line)
-        if match[1] is None:
+        if match["terminator"] is None:
             break
     yield lines
 

@@ -40,6 +40,7 @@ class Passenger:
 
     NAME = Field("passenger name", 4, 68)
     LINE_COUNT = 5
+    SEGMENT_NUMBERS_LINE = 0
     REMARK_NUMBERS_LINE = 4
 
 
@@ -55,6 +56,7 @@ class Ticket:
     SERIAL = Field("ticket serial", 233, 243)
     CONJUNCTION_COUNT = Field("conjunction ticket count", 243, 244)
     LINE_COUNT = 6
+    ENTITLEMENT_NUMBERS_LINE = 0
     FARE_CALCULATION_NUMBERS_LINE = 1
     EXCHANGED_TICKET_LINE = 4
     ENDORSEMENT_LINE = 5

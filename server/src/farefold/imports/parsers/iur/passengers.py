@@ -46,6 +46,7 @@ def parse_passengers(record: Record, flights: list[TicketedFlight]) -> Iterator[
         passenger_item = passenger_items.get(ticket.line.read(ITEM_NUMBER))
         if passenger_item is None:
             raise ticket.line.build_error("the M2 passenger number matches no passenger (M1)")
+        _check_positional_lines(passenger_item, ticket)
         remarks = _list_remarks(record, passenger_item)
         replaced_number = _read_replaced_ticket_number(ticket)
         with passenger_item.line.report_validation_errors():
@@ -60,6 +61,14 @@ def parse_passengers(record: Record, flights: list[TicketedFlight]) -> Iterator[
                 replaces_ticket_number=replaced_number,
             )
         yield passenger
+
+
+def _check_positional_lines(passenger_item: Item, ticket: Item) -> None:
+    """Inserted blank lines would move the form of payment to the endorsement's position."""
+    segment_numbers = passenger_item.continuations[Passenger.SEGMENT_NUMBERS_LINE]
+    entitlement_numbers = ticket.continuations[Ticket.ENTITLEMENT_NUMBERS_LINE]
+    if segment_numbers.is_blank() and entitlement_numbers.is_blank():
+        raise segment_numbers.build_error("the passenger's segment numbers are blank")
 
 
 def _list_remarks(record: Record, passenger_item: Item) -> list[str]:

@@ -10,6 +10,7 @@ from farefold.imports.parsers.iur.layout import Passenger, Segment, TaxDetail, T
 
 LABEL = re.compile(r"M[1-9](?=\d\d)|M6|M[A-Z](?=\d)")
 FIRST_LABEL = "M1"
+END_MARKER = "*** EOM ***"
 # The items whose text is used and has no fixed width, so that a cut would go unnoticed.
 FREE_TEXT_LABELS = {"M6", "M9"}
 AIR_PRODUCT = ("1", "AIR")
@@ -35,8 +36,9 @@ class Record:
             raise last_line.build_error("the record is truncated: it lacks remarks that M1 lists")
 
     def _has_end_marker(self) -> bool:
-        """A record ends with two blank lines, which the last terminator makes three."""
-        return all(line.is_blank() for line in self.lines[-3:])
+        # One blank line also separates remarks. The text after the last terminator is a line too.
+        ends_with_two_blank_lines = all(line.is_blank() for line in self.lines[-3:])
+        return ends_with_two_blank_lines or any(END_MARKER in line.text for line in self.lines)
 
     def _lacks_last_remark(self) -> bool:
         listed_numbers = [

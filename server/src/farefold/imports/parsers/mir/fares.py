@@ -94,7 +94,7 @@ def _parse_tax_entries(entries: list[Line], amount_width: int) -> list[Tax]:
     return [
         fares.read_tax(entry, amount_field, code_field)
         for entry in entries
-        if entry.text.strip("0 ")
+        if entry.text.strip("0. ")
         and fares.EXEMPT_MARKER not in entry.text
         and fares.PAID_MARKER not in entry.read(amount_field)
     ]
