@@ -1,5 +1,6 @@
 import {
   queryOptions,
+  skipToken,
   useQuery,
   useQueryClient,
   type UseQueryOptions,
@@ -32,15 +33,17 @@ export function getImageQueryOptions(
 
 /** The signed-in user's branding under `settings`. It has no data until every image has loaded. */
 export function useBranding(
-  settings: SettingsValues,
+  settings: SettingsValues | undefined,
 ): UseQueryResult<Branding> {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const { agency, sub_agency: subAgency } = useMe();
-  const urls = listBrandingImageUrls(settings, subAgency);
+  const urls = settings && listBrandingImageUrls(settings, subAgency);
 
-  async function fetchDataUris(): Promise<Record<string, string>> {
-    const entries = urls.map(async url => {
+  async function fetchDataUris(
+    imageUrls: string[],
+  ): Promise<Record<string, string>> {
+    const entries = imageUrls.map(async url => {
       const options = getImageQueryOptions(client, url);
       return [url, (await queryClient.fetchQuery(options)).data_uri];
     });
@@ -49,9 +52,11 @@ export function useBranding(
 
   return useQuery({
     queryKey: [...queryKeys.uploads, 'dataUris', urls],
-    queryFn: fetchDataUris,
-    select: imageDataUris =>
-      resolveBranding({ settings, agency, subAgency, imageDataUris }),
+    queryFn: urls ? () => fetchDataUris(urls) : skipToken,
+    select:
+      settings &&
+      (imageDataUris =>
+        resolveBranding({ settings, agency, subAgency, imageDataUris })),
     staleTime: Infinity,
     // The query of each image has already retried.
     retry: false,

@@ -3,4 +3,5 @@ export { common } from './common';
 export { documents } from './documents';
 export { errors } from './errors';
 export { help } from './help';
+export { markup } from './markup';
 export { travel } from './travel';
