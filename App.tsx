@@ -1,7 +1,5 @@
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SnackbarProvider } from './src/components';
@@ -12,7 +10,7 @@ import {
   type DeviceServices,
   DeviceServicesProvider,
 } from './src/services/device';
-import { useAppTheme } from './src/theme';
+import { ThemeProvider } from './src/theme';
 
 interface AppProps {
   deviceServices: DeviceServices;
@@ -20,13 +18,11 @@ interface AppProps {
 }
 
 export default function App({ deviceServices, serverUrl }: AppProps) {
-  const theme = useAppTheme();
   return (
     <GestureHandlerRootView>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <PaperProvider theme={theme.paper}>
+          <ThemeProvider>
             <DeviceServicesProvider deviceServices={deviceServices}>
               <SessionProvider serverUrl={serverUrl}>
                 <SnackbarProvider>
@@ -34,7 +30,7 @@ export default function App({ deviceServices, serverUrl }: AppProps) {
                 </SnackbarProvider>
               </SessionProvider>
             </DeviceServicesProvider>
-          </PaperProvider>
+          </ThemeProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -34,7 +34,7 @@ export function Input({
       aria-disabled={disabled}
       style={[
         styles.box,
-        { backgroundColor: colors.surface, borderColor: colors.border },
+        { backgroundColor: colors.surface, borderColor: colors.inputBorder },
         (invalid || isFocused) && {
           borderColor: highlightColor,
           boxShadow: `inset 0 0 0 1px ${highlightColor}`,

@@ -8,7 +8,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
@@ -59,16 +59,20 @@ export function Sheet({
       aria-label={title}
       onRequestClose={requestClose}
     >
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { backgroundColor: colors.backdrop }]}
+        style={styles.frame}
       >
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={requestClose}
-          style={[styles.backdrop, { minHeight: insets.top + spacing.page }]}
+          style={[styles.dismissArea, { minHeight: insets.top + spacing.page }]}
         />
         <Animated.View
           entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
@@ -117,7 +121,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  backdrop: { flexGrow: 1 },
+  dismissArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

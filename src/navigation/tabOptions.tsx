@@ -1,6 +1,7 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../components';
+import { Icon, type IconName, Text } from '../components';
 import { i18n } from '../i18n';
 
 const TAB_ICONS = {
@@ -13,6 +14,10 @@ const TAB_ICONS = {
   help: { active: 'help-circle', inactive: 'help-circle-outline' },
 } as const satisfies Record<string, Record<string, IconName>>;
 
+function getTabColor(isFocused: boolean) {
+  return isFocused ? 'primary' : 'secondaryText';
+}
+
 export function getTabOptions(
   tab: keyof typeof TAB_ICONS,
 ): BottomTabNavigationOptions {
@@ -24,8 +29,25 @@ export function getTabOptions(
       <Icon
         name={TAB_ICONS[tab][focused ? 'active' : 'inactive']}
         size={24}
-        color={focused ? 'primary' : 'secondaryText'}
+        color={getTabColor(focused)}
       />
+    ),
+    // The tab bar has a fixed height; iOS offers its large content viewer instead.
+    tabBarLabel: ({ focused }) => (
+      <Text
+        centered
+        allowFontScaling={false}
+        variant="caption"
+        color={getTabColor(focused)}
+        style={styles.label}
+      >
+        {title}
+      </Text>
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  // The negative margin gives "Control Panel" the item's padding on a 320-point screen.
+  label: { marginHorizontal: -5, fontWeight: '500' },
+});

@@ -6,6 +6,7 @@ export const lightColors = {
   text: '#1f2328',
   secondaryText: '#5f6670',
   border: '#e1e5e9',
+  inputBorder: '#cbd2d9',
   /** The outline of a control that has no other visible edge; 3:1 on surface. */
   outline: '#8a929c',
   primary: '#1765cf',
@@ -30,6 +31,7 @@ export const darkColors: Colors = {
   text: '#ffffff',
   secondaryText: '#b0b0b0',
   border: '#343434',
+  inputBorder: '#4d4d4d',
   outline: '#757575',
   primary: '#6cb0ff',
   onPrimary: '#06203f',

@@ -1,4 +1,4 @@
 export type { Colors } from './colors';
 export * from './metrics';
 export { type Tone, tones } from './tones';
-export { useAppTheme } from './useAppTheme';
+export { ThemeProvider, useAppTheme } from './ThemeProvider';

@@ -1,6 +1,7 @@
 export const errors = {
   offline: "You're offline. Reconnect and try again.",
-  timeout: 'Farefold took too long to answer. Try again.',
+  timeout:
+    'The server took too long to answer. Check your connection and try again.',
   unreachable:
     "Farefold's server can't be reached. Check your connection, or try again in a moment.",
   unexpected: 'Something went wrong. Try again.',

@@ -1,10 +1,10 @@
 export const help = {
   title: 'Help',
-  subtitle: 'Quick answers, and people to ask',
+  subtitle: 'Answers to common questions',
   search: 'Search questions',
   topics: {
     all: 'All',
-    usage: 'Using Farefold',
+    usage: 'Usage',
     security: 'Security',
     dgca: 'DGCA',
   },
@@ -17,6 +17,7 @@ export const help = {
     showAll: 'Show all questions',
   },
   contact: {
+    shortcut: 'Ask us',
     title: 'Still need help?',
     support: 'Contact support',
     subject: 'Farefold support: {{agencyName}}',

@@ -1,7 +1,14 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Card, Icon, Text, Touchable } from '../../components';
+import {
+  Card,
+  Icon,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  Touchable,
+} from '../../components';
 import type { Faq } from '../../services/api/types';
 import { spacing, TRANSITION_DURATION_MS } from '../../theme';
 
@@ -43,6 +50,20 @@ export function FaqCard({ entry, isExpanded, onToggle }: FaqCardProps) {
   );
 }
 
+const SKELETON_WIDTHS = ['55%', '75%', '65%', '80%'] as const;
+
+export function FaqSkeleton() {
+  return (
+    <Skeleton>
+      {SKELETON_WIDTHS.map(width => (
+        <Card key={width} contentStyle={styles.skeleton}>
+          <SkeletonBlock width={width} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.page, marginBottom: 8 },
   content: { padding: 0, overflow: 'hidden' },
@@ -52,6 +73,7 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: spacing.cardPadding,
   },
+  skeleton: { paddingVertical: 19 },
   question: { flex: 1, fontSize: 15 },
   answer: {
     lineHeight: 21,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +14,10 @@ import {
   SearchField,
 } from '../../components';
 import { useFaq } from '../../hooks/useSupport';
+import type { Faq } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { ContactSection } from './ContactSection';
-import { FaqCard } from './FaqCard';
+import { FaqCard, FaqSkeleton } from './FaqCard';
 import { filterFaq, type TopicFilter } from './filterFaq';
 
 const TOPIC_FILTERS: TopicFilter[] = ['all', 'usage', 'security', 'dgca'];
@@ -24,6 +25,7 @@ const TOPIC_FILTERS: TopicFilter[] = ['all', 'usage', 'security', 'dgca'];
 export function HelpScreen() {
   const { t } = useTranslation();
   const faqQuery = useFaq();
+  const listRef = useRef<FlashListRef<Faq>>(null);
   const [searchText, setSearchText] = useState('');
   const [topic, setTopic] = useState<TopicFilter>('all');
   const [expandedId, setExpandedId] = useState<string>();
@@ -35,7 +37,17 @@ export function HelpScreen() {
 
   const header = (
     <View style={styles.header}>
-      <PageHeading title={t('help.title')} subtitle={t('help.subtitle')} />
+      <PageHeading
+        title={t('help.title')}
+        subtitle={t('help.subtitle')}
+        action={
+          <Chip
+            icon="message-text-outline"
+            label={t('help.contact.shortcut')}
+            onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          />
+        }
+      />
       <SearchField
         label={t('help.search')}
         value={searchText}
@@ -59,6 +71,7 @@ export function HelpScreen() {
     <View style={styles.block}>
       <QueryState
         query={faqQuery}
+        skeleton={<FaqSkeleton />}
         errorTitle={t('help.loadFailed')}
         offline={{
           title: t('help.offlineTitle'),
@@ -85,6 +98,7 @@ export function HelpScreen() {
   return (
     <Screen scrollable={false}>
       <FlashList
+        ref={listRef}
         data={filterFaq(faqQuery.data ?? [], topic, searchText)}
         keyExtractor={entry => entry.id}
         renderItem={({ item: entry }) => (

@@ -10,6 +10,7 @@ export const queryKeys = {
   users: ['account', 'users'],
   subAgencies: ['account', 'subAgencies'],
   imports: ['imports'],
+  emailOutcomes: ['emailOutcomes'],
   uploads: ['uploads'],
   faq: ['faq'],
   tokenRenewal: ['tokenRenewal'],

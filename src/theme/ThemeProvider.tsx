@@ -1,4 +1,6 @@
-import { useColorScheme } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import {
@@ -28,6 +30,19 @@ function createAppTheme(colors: Colors, isDark: boolean): AppTheme {
 const lightTheme = createAppTheme(lightColors, false);
 const darkTheme = createAppTheme(darkColors, true);
 
+const ThemeContext = createContext(lightTheme);
+
+/** Follows the system's colour scheme, with one subscription so that all components switch together. */
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
+
 export function useAppTheme(): AppTheme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
