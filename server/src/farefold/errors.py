@@ -82,7 +82,7 @@ class TooLargeError(FarefoldError):
 
 class InvalidRequestError(FarefoldError):
     status_code = 422
-    default_code = "invalid_request"
+    default_code: ClassVar[ErrorCode] = "invalid_request"
 
 
 class InvalidFileError(InvalidRequestError):

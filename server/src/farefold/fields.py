@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Mapping
 from decimal import Decimal
-from typing import Annotated, Any
+from typing import Annotated, Any, Literal
 
 from pydantic import (
     AfterValidator,
@@ -60,6 +60,10 @@ Line = Annotated[
 RequiredLine = Annotated[Line, StringConstraints(min_length=1)]
 # Each use adds its own max_length.
 Paragraph = Annotated[str, StringConstraints(strip_whitespace=True, pattern=MULTILINE_PATTERN)]
+EmailOrEmpty = Annotated[
+    EmailStr | Literal[""],
+    BeforeValidator(lambda value: value.strip() if isinstance(value, str) else value),
+]
 SignInEmail = Annotated[EmailStr, AfterValidator(str.lower)]
 PccCode = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern="^[A-Za-z0-9]{3,9}$")

@@ -33,7 +33,8 @@ def refresh_airports(connection: Connection) -> None:
 
 
 def load_airports(connection: Connection) -> Airports:
-    return {row.iata: Airport(*row) for row in connection.execute(select(AirportRow))}
+    rows = connection.execute(select(AirportRow)).mappings()
+    return {row["iata"]: Airport(**row) for row in rows}
 
 
 def _build_airports() -> list[Airport]:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 
 from pydantic import Field
@@ -22,6 +23,8 @@ class Segment(SourceSegment):
     to_name: str | None = None
     to_city: str | None = None
     to_country: str | None = None
+    dep_utc: datetime | None = None
+    arr_utc: datetime | None = None
     duration_minutes: int | None = None
 
 
