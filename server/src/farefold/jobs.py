@@ -8,11 +8,15 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from farefold.auth.purge import purge_expired_auth_rows
 from farefold.database import Database
+from farefold.emails.log import fail_interrupted_emails
 from farefold.imports.logs import purge_old_import_logs
+from farefold.uploads.purge import purge_unreferenced_uploads
 
 JOB_INTERVALS: dict[Callable[[Database], object], timedelta] = {
     purge_expired_auth_rows: timedelta(hours=1),
     purge_old_import_logs: timedelta(hours=1),
+    purge_unreferenced_uploads: timedelta(hours=1),
+    fail_interrupted_emails: timedelta(seconds=5),
 }
 # The jitter spreads the workers' runs of a job over this fraction of its interval.
 JITTER_FRACTION = 0.1

@@ -9,7 +9,13 @@ from email.message import EmailMessage
 from email.utils import format_datetime, formataddr, make_msgid
 from typing import Literal
 
-import aiosmtplib
+from aiosmtplib import (
+    SMTP,
+    SMTPDataError,
+    SMTPException,
+    SMTPRecipientRefused,
+    SMTPRecipientsRefused,
+)
 from email_validator import validate_email
 
 from farefold import clock
@@ -56,7 +62,7 @@ def create_message(
 async def send_message(config: ServerConfig, message: EmailMessage) -> None:
     """Deliver a message from `create_message` within the SMTP timeout, or raise MailError."""
     content = await asyncio.to_thread(message.as_bytes)
-    client = aiosmtplib.SMTP(
+    client = SMTP(
         hostname=config.smtp_host,
         port=config.smtp_port,
         username=config.smtp_username,
@@ -75,15 +81,16 @@ async def send_message(config: ServerConfig, message: EmailMessage) -> None:
                 content,
                 mail_options=[] if content.isascii() else ["SMTPUTF8"],
             )
-    except (aiosmtplib.SMTPException, OSError) as error:
-        reason = _classify_failure(error)
+    except (SMTPException, OSError) as error:
+        cause = error.recipients[0] if isinstance(error, SMTPRecipientsRefused) else error
+        reason = _classify_failure(cause)
         # A reply's text can quote the recipient's address, so only its code is logged.
-        reply_code = getattr(error, "code", None)
-        logger.warning("SMTP %s: %s, reply code %s", reason, type(error).__name__, reply_code)
+        reply_code = getattr(cause, "code", None)
+        logger.warning("SMTP %s: %s, reply code %s", reason, type(cause).__name__, reply_code)
         raise MailError(reason) from error
     else:
         # The server has accepted the message, so a failed QUIT is not a failed delivery.
-        with suppress(aiosmtplib.SMTPException, OSError):
+        with suppress(SMTPException, OSError):
             await client.quit(timeout=QUIT_TIMEOUT_SECONDS)
     finally:
         client.close()
@@ -93,11 +100,9 @@ def _classify_failure(error: Exception) -> MailFailure:
     match error:
         case TimeoutError():
             return "timeout"
-        case aiosmtplib.SMTPRecipientsRefused(recipients=[refusal]) if (
-            refusal.code >= FIRST_PERMANENT_REPLY_CODE
-        ):
+        case SMTPRecipientRefused(code=code) if code >= FIRST_PERMANENT_REPLY_CODE:
             return "recipient_refused"
-        case aiosmtplib.SMTPDataError(code=code) if code >= FIRST_PERMANENT_REPLY_CODE:
+        case SMTPDataError(code=code) if code >= FIRST_PERMANENT_REPLY_CODE:
             return "message_refused"
         case _:
             return "server_unavailable"

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 
 from fastapi import UploadFile
-from pydantic import EmailStr, Field
+from pydantic import EmailStr, Field, field_validator
 
 from farefold.fields import Id, Paragraph, Pnr, Schema, TicketNumber
 from farefold.tickets.source import MAX_PASSENGER_COUNT
@@ -24,6 +24,12 @@ class EmailRequest(Schema):
     format: DocumentFormat
     message: Annotated[Paragraph, Field(max_length=MAX_MESSAGE_LENGTH)] = ""
     pdf: list[UploadFile] = Field(min_length=1, max_length=MAX_PASSENGER_COUNT)
+
+    @field_validator("message", mode="before")
+    @classmethod
+    def normalize_line_breaks(cls, message: object) -> object:
+        """Count a line break as one character, although form encoding sends it as CRLF."""
+        return message.replace("\r\n", "\n") if isinstance(message, str) else message
 
 
 class EmailLog(Schema):

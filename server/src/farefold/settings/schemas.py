@@ -2,9 +2,9 @@ import re
 from datetime import datetime
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, model_validator
+from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
-from farefold.fields import Line, MarkupValue, Paragraph, Schema, UploadUrl
+from farefold.fields import EmailOrEmpty, Line, MarkupValue, Paragraph, Schema, UploadUrl
 
 MAX_TERMS_LENGTH = 1000
 MAX_MARKUP_PERCENT = 100
@@ -52,7 +52,7 @@ class Texts(Schema):
     address2: Line
     city: Line
     phone: Line
-    email: EmailStr | Literal[""]
+    email: EmailOrEmpty
     website: Annotated[Line, AfterValidator(_check_website)]
     gst_label: Line
     header_text: Line

@@ -1,5 +1,6 @@
 """Validates an uploaded image by its content and re-encodes its pixels alone."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -29,7 +30,7 @@ def normalize_image(content: bytes) -> EncodedImage:
         image = _convert_to_srgb(ImageOps.exif_transpose(source))
     except Image.DecompressionBombError as error:
         raise _create_pixel_limit_error() from error
-    except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError) as error:
+    except (OSError, SyntaxError, ValueError) as error:
         raise InvalidFileError(
             "the file is not a complete PNG or JPEG image", code="invalid_image"
         ) from error
@@ -47,16 +48,15 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 257)
-    profile = image.info.get("icc_profile")
-    if profile and image.mode in {"RGB", "RGBA", "CMYK"}:
-        output_mode = "RGBA" if image.mode == "RGBA" else "RGB"
-        transform = ImageCms.buildTransform(
-            BytesIO(profile), ImageCms.createProfile("sRGB"), image.mode, output_mode
-        )
-        converted_image = transform.apply(image)
-        converted_image.info = image.info
-        image = converted_image
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+    output_mode = "RGBA" if image.has_transparency_data else "RGB"
+    if profile := image.info.get("icc_profile"):
+        image = image if image.mode == "CMYK" else image.convert(output_mode)
+        # Like a browser, ignore a profile that is corrupt or is for another colour space.
+        with suppress(ImageCms.PyCMSError):
+            srgb = ImageCms.createProfile("sRGB")
+            transform = ImageCms.buildTransform(BytesIO(profile), srgb, image.mode, output_mode)
+            return transform.apply(image)
+    return image.convert(output_mode)
 
 
 def _encode_within_limit(image: Image.Image, image_format: str) -> bytes:

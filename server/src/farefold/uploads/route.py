@@ -7,6 +7,8 @@ from fastapi.security import HTTPBearer
 
 from farefold.auth.dependencies import get_sign_in_id
 
+MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
 _read_credentials = HTTPBearer()
 
 

@@ -6,11 +6,10 @@ from farefold.errors import TooLargeError
 from farefold.fields import Id
 from farefold.uploads import service
 from farefold.uploads.images import normalize_image
-from farefold.uploads.route import UploadRoute
+from farefold.uploads.route import MAX_MULTIPART_OVERHEAD_BYTES, UploadRoute
 from farefold.uploads.schemas import UploadedImage
 
 MAX_IMAGE_BYTES = 1024 * 1024
-MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 router = APIRouter(tags=["uploads"], route_class=UploadRoute)
 
