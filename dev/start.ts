@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer as createTcpServer } from 'node:net';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { createServer as createViteServer } from 'vite';
 
 import { startApiServer, type ApiServer } from './apiServer';
@@ -12,6 +13,7 @@ import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { createServingConfig, HOST } from './preview/viteConfig';
 
 const PORTS = { API: 8000, Metro: 8081, preview: 5173 };
+const METRO_POLL_INTERVAL_MS = 250;
 
 async function assertPortIsFree(name: string, port: number): Promise<void> {
   const server = createTcpServer().listen(port, HOST);
@@ -24,6 +26,18 @@ async function assertPortIsFree(name: string, port: number): Promise<void> {
     );
   }
   await once(server.close(), 'close');
+}
+
+async function waitForMetro(): Promise<void> {
+  const statusUrl = `http://${HOST}:${PORTS.Metro}/status`;
+  while (
+    !(await fetch(statusUrl).then(
+      response => response.text(),
+      () => '',
+    ))
+  ) {
+    await setTimeout(METRO_POLL_INTERVAL_MS);
+  }
 }
 
 function printSummary(apiServer: ApiServer): void {
@@ -70,6 +84,7 @@ async function runServers(): Promise<void> {
     ],
     { cwd: ROOT_DIRECTORY, stdio: 'inherit' },
   );
+  const childExited = Promise.race([apiServer.exited, once(metro, 'exit')]);
   try {
     const preview = await createViteServer(
       createServingConfig({
@@ -79,11 +94,14 @@ async function runServers(): Promise<void> {
       }),
     );
     await preview.listen();
-    printSummary(apiServer);
-    const failed = Promise.race([apiServer.exited, once(metro, 'exit')]).then(
-      () => Promise.reject(new Error('The API or Metro exited.')),
-    );
-    await Promise.race([interrupted, failed]);
+    // Metro prints a long banner, which would scroll an earlier summary out of view.
+    waitForMetro().then(() => printSummary(apiServer));
+    await Promise.race([
+      interrupted,
+      childExited.then(() =>
+        Promise.reject(new Error('The API or Metro exited.')),
+      ),
+    ]);
   } finally {
     metro.kill();
     await apiServer.stop();

@@ -39,3 +39,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* React Navigation asks for the desktop's interface font, where Android has Roboto. */
+[style*='system-ui'] {
+  font-family: Roboto, sans-serif !important;
+}
