@@ -8,12 +8,15 @@ export type AuthStackParamList = {
 };
 
 export type TabParamList = {
+  Tickets: undefined;
   Help: undefined;
 };
 
 /** Parameters are ids: passenger data stays in the query cache, which is cleared offline. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TicketDetail: { ticketId: string };
+  Preview: { ticketId: string };
   Feedback: undefined;
 };
 
