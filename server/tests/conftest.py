@@ -12,6 +12,7 @@ from sqlalchemy import delete
 
 from farefold import clock
 from farefold.app import create_app
+from farefold.auth.passwords import password_context
 from farefold.config import ServerConfig
 from farefold.database import Database
 from farefold.migrations.runner import migrate_database
@@ -30,6 +31,11 @@ def _remove_server_settings_from_environment():
             if name.startswith("FAREFOLD_") and name != "FAREFOLD_TEST_DATABASE_URL":
                 patch.delenv(name)
         yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _use_minimum_hashing_cost():
+    password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")

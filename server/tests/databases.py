@@ -2,10 +2,11 @@ import os
 from contextlib import contextmanager
 from uuid import uuid4
 
-from sqlalchemy import make_url
+from sqlalchemy import make_url, select
 from sqlalchemy.schema import CreateSchema, DropSchema
 
 from farefold.database import Database
+from farefold.orm import Base
 
 POSTGRESQL_URL = os.environ.get("FAREFOLD_TEST_DATABASE_URL")
 
@@ -26,3 +27,11 @@ def create_empty_database(directory):
         finally:
             with database.write() as connection:
                 connection.execute(DropSchema(schema_name, cascade=True))
+
+
+def read_all_rows(database):
+    with database.read() as connection:
+        return {
+            table.name: connection.execute(select(table).order_by(*table.primary_key)).all()
+            for table in Base.metadata.sorted_tables
+        }

@@ -19,21 +19,23 @@ class LogFormatter(logging.Formatter):
             f"{record.getMessage()}"
         )
         error = record.exc_info[1] if record.exc_info else None
-        return f"{line}\n{format_exception_chain(error)}" if error else line
+        return f"{line}\n{_format_exception_chain(error)}" if error else line
 
 
-def format_exception_chain(error: BaseException) -> str:
-    """Return the stack and the type of `error` and of each of its causes."""
-    return "".join(_format_exception(traceback.TracebackException.from_exception(error))).rstrip()
+def _format_exception_chain(error: BaseException) -> str:
+    """Return the type and the stack of `error` and of each of its causes."""
+    errors = [error]
+    for current in errors:
+        members = current.exceptions if isinstance(current, BaseExceptionGroup) else ()
+        for cause in (*members, current.__cause__ or current.__context__):
+            if cause and cause not in errors:
+                errors.append(cause)
+    return "Caused by ".join(map(_format_exception, errors)).rstrip()
 
 
-def _format_exception(exception: traceback.TracebackException) -> list[str]:
-    error_type = exception.exc_type
-    lines = [f"{error_type.__module__}.{error_type.__qualname__}\n", *exception.stack.format()]
-    for cause in exception.exceptions or [exception.__cause__ or exception.__context__]:
-        if cause:
-            lines += ["Caused by ", *_format_exception(cause)]
-    return lines
+def _format_exception(error: BaseException) -> str:
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    return f"{type(error).__module__}.{type(error).__qualname__}\n{stack}"
 
 
 # At INFO, uvicorn logs the query strings of requests and WebSocket connections.
