@@ -59,6 +59,15 @@ def test_exif_orientation_is_applied():
     assert reopen(content).size == (20, 40)
 
 
+def test_orientation_is_applied_despite_a_malformed_exif_tag():
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Artist] = "Asha"
+    # Renumbers the text tag Artist (0x013B) as the numeric tag XResolution (0x011A).
+    malformed_exif = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    assert reopen(encode_image(None, "JPEG", exif=malformed_exif)).size == (20, 40)
+
+
 def test_jpeg_metadata_is_removed():
     exif = build_exif(ExifTags.Base.Artist, "secret")
     content = encode_image(None, "JPEG", exif=exif, comment="secret", xmp=b"secret") + b"secret"

@@ -4,7 +4,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from farefold.errors import InvalidFileError
 
@@ -25,23 +25,31 @@ def normalize_image(content: bytes) -> EncodedImage:
     try:
         source = Image.open(BytesIO(content), formats=["PNG", "JPEG"])
         if source.width * source.height > MAX_PIXEL_COUNT:
-            raise _create_pixel_limit_error()
+            raise Image.DecompressionBombError
         image_format = "PNG" if source.format == "PNG" else "JPEG"
-        image = _convert_to_srgb(ImageOps.exif_transpose(source))
+        stored_content = _encode_within_limit(_decode_pixels(source), image_format)
     except Image.DecompressionBombError as error:
-        raise _create_pixel_limit_error() from error
-    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidFileError(
+            f"the image has more than {MAX_PIXEL_COUNT} pixels", code="invalid_image"
+        ) from error
+    # For a corrupt file Pillow also raises SyntaxError, IndexError, AssertionError and others.
+    except Exception as error:
         raise InvalidFileError(
             "the file is not a complete PNG or JPEG image", code="invalid_image"
         ) from error
+    return EncodedImage(Image.MIME[image_format], stored_content)
+
+
+def _decode_pixels(source: Image.Image) -> Image.Image:
+    # A large JPEG is decoded at a reduced scale, which needs a fraction of the memory.
+    source.draft(None, (MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS))
+    orientation = source.getexif().get(ExifTags.Base.Orientation)
+    image = _convert_to_srgb(source)
+    # exif_transpose rewrites the other EXIF tags and fails on a malformed one, so they go first.
     image.info.clear()
-    return EncodedImage(Image.MIME[image_format], _encode_within_limit(image, image_format))
-
-
-def _create_pixel_limit_error() -> InvalidFileError:
-    return InvalidFileError(
-        f"the image has more than {MAX_PIXEL_COUNT} pixels", code="invalid_image"
-    )
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:
