@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -29,6 +29,8 @@ export interface TextFieldProps<
   control: Control<Values>;
   name: Name;
   label: string;
+  /** Shown at the end of the label's line. */
+  labelAccessory?: ReactNode;
   rules?: UseControllerProps<Values, Name>['rules'];
   hint?: string;
   /** Validated and counted, never enforced by cutting off pasted text. */
@@ -42,6 +44,7 @@ export function TextField<
   control,
   name,
   label,
+  labelAccessory,
   rules,
   hint,
   maxLength,
@@ -71,6 +74,7 @@ export function TextField<
         <Text aria-hidden variant="label" style={styles.label}>
           {label}
         </Text>
+        {labelAccessory}
         {hasCounter && (
           <Text
             tabular

@@ -55,7 +55,7 @@ export function useBranding(
     queryFn: urls ? () => fetchDataUris(urls) : skipToken,
     select:
       settings &&
-      (imageDataUris =>
+      ((imageDataUris: Record<string, string>) =>
         resolveBranding({ settings, agency, subAgency, imageDataUris })),
     staleTime: Infinity,
     // The query of each image has already retried.

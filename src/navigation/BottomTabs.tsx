@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { TicketListScreen } from '../screens/tickets/list/TicketListScreen';
 import { getTabOptions } from './tabOptions';
 import type { TabParamList } from './types';
 
@@ -20,6 +21,11 @@ export function BottomTabs() {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
+      <Tab.Screen
+        name="Tickets"
+        component={TicketListScreen}
+        options={getTabOptions('tickets')}
+      />
       <Tab.Screen
         name="Help"
         component={HelpScreen}

@@ -1,8 +1,11 @@
 export { auth } from './auth';
 export { common } from './common';
 export { documents } from './documents';
+export { email } from './email';
 export { errors } from './errors';
 export { help } from './help';
 export { markup } from './markup';
+export { preview } from './preview';
+export { ticketDetail } from './ticketDetail';
 export { tickets } from './tickets';
 export { travel } from './travel';

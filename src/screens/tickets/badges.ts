@@ -1,6 +1,10 @@
 import type { IconName } from '../../components';
 import { i18n } from '../../i18n';
-import type { TicketStatus, TicketSummary } from '../../services/api/types';
+import type {
+  EmailLog,
+  TicketStatus,
+  TicketSummary,
+} from '../../services/api/types';
 import type { Tone } from '../../theme';
 import { formatTicketStatus } from '../../utils/travelLabels';
 
@@ -42,5 +46,22 @@ export function getEmailBadge(status: EmailStatus): BadgeContent {
   return {
     label: i18n.t(`tickets.badges.${status}`),
     ...EMAIL_STATUS_STYLES[status],
+  };
+}
+
+const DELIVERY_STYLES: Record<
+  EmailLog['status'],
+  Omit<BadgeContent, 'label'>
+> = {
+  queued: { tone: 'neutral', icon: 'clock-outline' },
+  sent: EMAIL_STATUS_STYLES.sent,
+  failed: EMAIL_STATUS_STYLES.failed,
+};
+
+/** The badge of one email, whereas `getEmailBadge` sums up those of a ticket or booking. */
+export function getDeliveryBadge(status: EmailLog['status']): BadgeContent {
+  return {
+    label: i18n.t(`email.statuses.${status}`),
+    ...DELIVERY_STYLES[status],
   };
 }

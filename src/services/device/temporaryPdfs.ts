@@ -15,8 +15,8 @@ export async function runWithPdfs<Result>(
     for (const { html, fileName } of requests) {
       const file = await pdfCreator
         .createPdf({ html, fileName })
-        .catch((cause: unknown) => {
-          throw new PdfCreationError('createPdf rejected', { cause });
+        .catch((error: unknown) => {
+          throw new PdfCreationError(`createPdf rejected with ${error}`);
         });
       files.push(file);
     }

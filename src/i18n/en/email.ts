@@ -1,0 +1,38 @@
+export const email = {
+  title: 'Email tickets',
+  attachments_one: '{{format}} · {{count}} PDF',
+  attachments_other: '{{format}} · {{count}} PDFs',
+  modeLabel: 'Send to',
+  modes: { together: 'One address', individually: 'Each passenger' },
+  recipient: 'To',
+  recipientPlaceholder: 'name@mail.example',
+  passenger: 'Passenger {{position}}',
+  message: 'Message (optional)',
+  messagePlaceholder: 'Have a good trip!',
+  send_one: 'Send',
+  send_other: 'Send {{count}} emails',
+  reload: 'Reload the booking',
+  retryFor: 'Retry for {{name}}',
+  statuses: { queued: 'Sending', sent: 'Sent', failed: 'Failed' },
+  sent: {
+    title_one: 'Email sent',
+    title_other: '{{count}} emails sent',
+    message: 'On the way to {{recipients}}.',
+  },
+  failedTitle: "The email wasn't sent",
+  unconfirmedTitle: "The email wasn't confirmed",
+  unconfirmed:
+    "Farefold's server didn't answer. Retry is safe: this email won't be sent twice.",
+  failedAfterClosing: "An email wasn't confirmed. Check the booking's history.",
+  failures: {
+    recipient_refused: 'The mail server refused this address. Check it.',
+    message_refused: 'The mail server refused the message.',
+    server_unavailable: "The mail server couldn't be reached.",
+    timeout: 'The mail server took too long to answer.',
+    interrupted: 'Sending was interrupted.',
+  },
+  limit: {
+    title: 'Hourly limit reached',
+    message: 'You can send more emails from {{time}}.',
+  },
+} as const;

@@ -1,0 +1,96 @@
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice, SwitchRow, Text, TextField } from '../../../components';
+import { useMe } from '../../../hooks/useMe';
+import type {
+  Passenger,
+  SettingsValues,
+  Ticket,
+} from '../../../services/api/types';
+import { spacing } from '../../../theme';
+import { validateMarkup } from '../../../utils/markupRules';
+import { getCurrencySymbol } from '../../../utils/money';
+import { describeSharedFare, formatFeeHint } from './overrideHints';
+
+const MAX_NOTE_LENGTH = 200;
+
+export interface OverrideValues {
+  isFareHidden: boolean;
+  /** As typed. Empty stands for the agency's fee. */
+  fee: string;
+  note: string;
+}
+
+interface OverrideFieldsProps {
+  control: Control<OverrideValues>;
+  settings: SettingsValues;
+  ticket: Ticket | undefined;
+  passenger: Passenger | undefined;
+}
+
+export function OverrideFields({
+  control,
+  settings,
+  ticket,
+  passenger,
+}: OverrideFieldsProps) {
+  const { t } = useTranslation();
+  const { agency } = useMe();
+  const { field: isFareHidden } = useController({
+    control,
+    name: 'isFareHidden',
+  });
+  const typedFee = useWatch({ control, name: 'fee' });
+  const fare = passenger?.fare ?? ticket?.fare;
+  const sharedFareNote =
+    ticket && passenger && describeSharedFare(ticket, passenger);
+  const unit = fare && { type: settings.markup_type, currency: fare.currency };
+  const unitSymbol =
+    settings.markup_type === 'percent'
+      ? '%'
+      : fare && getCurrencySymbol(fare.currency);
+
+  return (
+    <>
+      {sharedFareNote && <Notice message={sharedFareNote} />}
+      <View style={styles.switchRow}>
+        <SwitchRow
+          icon="eye-off-outline"
+          title={t('ticketDetail.override.hideFare')}
+          subtitle={t('ticketDetail.override.hideFareHint')}
+          value={isFareHidden.value}
+          onValueChange={isFareHidden.onChange}
+        />
+      </View>
+      <TextField
+        control={control}
+        name="fee"
+        label={t('ticketDetail.override.fee')}
+        hint={fare && formatFeeHint(typedFee, fare, settings, agency.currency)}
+        inputMode="decimal"
+        leading={
+          unitSymbol && (
+            <Text variant="title" color="secondaryText">
+              {unitSymbol}
+            </Text>
+          )
+        }
+        rules={{ validate: text => !unit || validateMarkup(text, unit) }}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('ticketDetail.override.note')}
+        hint={t('ticketDetail.override.noteHint')}
+        maxLength={MAX_NOTE_LENGTH}
+        returnKeyType="done"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  switchRow: { marginHorizontal: -spacing.cardPadding, marginVertical: -6 },
+});

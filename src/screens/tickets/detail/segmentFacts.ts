@@ -1,0 +1,57 @@
+import { i18n } from '../../../i18n';
+import type { Segment, Ticket } from '../../../services/api/types';
+import {
+  getBookingSeatAndMeal,
+  listPassengerFlights,
+} from '../../../utils/passengerFlights';
+import { formatGivenName } from '../../../utils/passengerNames';
+import {
+  formatBaggage,
+  formatList,
+  formatMeal,
+  formatTravelClass,
+} from '../../../utils/travelLabels';
+import { listShownPassengers } from '../shownFlights';
+import type { Facts } from './FactList';
+
+function listDistinctValues(values: (string | null)[]): string[] {
+  return [...new Set(values.filter(value => value !== null))];
+}
+
+/** Sums up the class, baggage, seats and meals of everyone who flies `segment`. */
+export function summarizeSegment(ticket: Ticket, segment: Segment): Facts {
+  const flights = listShownPassengers(ticket)
+    .flatMap(passenger => listPassengerFlights(ticket, passenger))
+    .filter(flight => flight.segment === segment);
+  const services = [...flights, getBookingSeatAndMeal(ticket, segment)];
+  const meals = services.flatMap(({ meal }) => meal ?? []);
+  return {
+    class: formatTravelClass(segment),
+    baggage: listDistinctValues(
+      flights.map(({ baggage }) => baggage && formatBaggage(baggage)),
+    ).join(' / '),
+    seat: listDistinctValues(services.map(({ seat }) => seat)).join(', '),
+    meal:
+      meals.length > 1
+        ? i18n.t('ticketDetail.flights.mealCount', { count: meals.length })
+        : meals.map(formatMeal).join(''),
+  };
+}
+
+/** Returns "For Asha and Kabir"; null when every passenger flies `segment`. */
+export function formatSegmentPassengers(
+  ticket: Ticket,
+  segment: Segment,
+): string | null {
+  const passengers = listShownPassengers(ticket);
+  const names = passengers
+    .filter(passenger =>
+      listPassengerFlights(ticket, passenger).some(
+        flight => flight.segment === segment,
+      ),
+    )
+    .map(passenger => formatGivenName(passenger.name));
+  return names.length < passengers.length
+    ? i18n.t('ticketDetail.flights.onlyFor', { names: formatList(names) })
+    : null;
+}
