@@ -8,7 +8,11 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, {
+  css,
+  FadeIn,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
@@ -44,6 +48,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const requestClose = () =>
     hasUnsavedChanges ? setIsAskingToDiscard(true) : onClose();
@@ -75,10 +80,10 @@ export function Sheet({
           style={[styles.dismissArea, { minHeight: insets.top + spacing.page }]}
         />
         <Animated.View
-          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
           onAccessibilityEscape={requestClose}
           style={[
             styles.sheet,
+            !isMotionReduced && animations.slideIn,
             { backgroundColor: colors.surface, paddingBottom: insets.bottom },
           ]}
         >
@@ -118,6 +123,18 @@ export function Sheet({
     </Modal>
   );
 }
+
+// A transform, unlike a layout animation, lets the keyboard move the sheet while it opens.
+const animations = css.create({
+  slideIn: {
+    animationName: {
+      from: { transform: [{ translateY: '100%' }] },
+      to: { transform: [{ translateY: '0%' }] },
+    },
+    animationDuration: TRANSITION_DURATION_MS,
+    animationTimingFunction: 'ease-out',
+  },
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   fillField,
   press,
   renderApp,
@@ -108,4 +109,17 @@ test('the eye button reveals the password', async () => {
     'secureTextEntry',
     false,
   );
+});
+
+test('the return key pressed twice sends one request', async () => {
+  const { api } = await renderApp({ signedIn: false });
+  api.suspend('POST /auth/sign-in');
+  await fillField('Email', TEST_LOGIN.email);
+  await fillField('Password', TEST_LOGIN.password);
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await advanceTime(100);
+
+  expect(api.getRequests('POST /auth/sign-in')).toHaveLength(1);
 });
