@@ -88,6 +88,10 @@ def test_invalid_field_is_refused_with_array_index_and_path():
     assert refusal.startswith("array index 1: passengers.0.ticket_number: ")
 
 
+def test_ambiguous_date_is_refused_with_the_expected_format():
+    assert "write a date as YYYY-MM-DD" in get_refusal(TICKET.replace("2025-01-10", "10/01/2025"))
+
+
 def test_fare_that_does_not_sum_is_refused_with_both_sums():
     assert get_refusal(replace_text(TICKET, "4910.00", "4900")) == (
         "fare: base, taxes, gst and ob_fees sum to 4910.00, but total is 4900.00"

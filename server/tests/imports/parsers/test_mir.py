@@ -42,6 +42,7 @@ SELLING_FARE = "A2801SINR        5000INR        5777               INRT1:     55
             "line 16: base, taxes, gst and ob_fees sum to 5077.00, but total is 4977.00",
         ),
         ("IT:", 8, "153", "line 17: the listed taxes sum to 389, which is not the XT amount"),
+        ("A27", 33, "    ", "line 40: total with carrier fees is not a decimal amount"),
         ("A27", 33, "4000", "line 40: total with carrier fees is less than the fare's total"),
     ],
 )

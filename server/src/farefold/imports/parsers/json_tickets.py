@@ -11,6 +11,8 @@ from farefold.imports.events import ImportEvent, IssueEvent, SkipEvent
 from farefold.imports.parsers.json_reader import JsonReader
 from farefold.tickets.source import SourceTicket
 
+DATE_HINT = "; write a date as YYYY-MM-DD and a local time as YYYY-MM-DDTHH:MM"
+
 
 def parse_json_tickets(file: BinaryIO) -> Iterator[ImportEvent]:
     reader = JsonReader(file)
@@ -41,4 +43,6 @@ def _build_event(value: object, location: str) -> IssueEvent:
     try:
         return IssueEvent(ticket=SourceTicket.model_validate(value))
     except ValidationError as error:
-        raise InvalidFileError(location + describe_validation_errors(error.errors())) from None
+        has_date_error = any(detail["type"].startswith("date") for detail in error.errors())
+        causes = describe_validation_errors(error.errors())
+        raise InvalidFileError(location + causes + (DATE_HINT if has_date_error else "")) from None

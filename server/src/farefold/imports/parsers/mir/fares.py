@@ -104,7 +104,7 @@ def _compute_ob_fees(
     record: Record, fare_index: str, filed_line: Line, shown_line: Line
 ) -> Decimal | None:
     items = record.filter_items("A27", CarrierFees.FARE_INDEX, fare_index)
-    if not items or not items[0].line.read(CarrierFees.TOTAL_WITH_FEES):
+    if not items:
         return None
     line = items[0].line
     total_with_fees = line.read_amount(CarrierFees.TOTAL_WITH_FEES)
