@@ -93,7 +93,7 @@ export function buildDocuments(
     const sheets = renderSheets(source, { format, ticketNumbers });
     const body = sheets.map(renderSheetElement);
     return {
-      html: renderHtmlDocument(source, PRINT_STYLES, body),
+      html: renderHtmlDocument(source, format, PRINT_STYLES, body),
       fileName,
       ticketNumbers,
     };
@@ -129,7 +129,12 @@ export function buildPreviewHtml(
     return html`<p class="caption">${caption}</p>
       ${renderSheetElement(sheet)}`;
   });
-  return renderHtmlDocument(source, buildPreviewStyles(colorScheme), body);
+  return renderHtmlDocument(
+    source,
+    selection.format,
+    buildPreviewStyles(colorScheme),
+    body,
+  );
 }
 
 /** Returns the fare's currency when the agency's fixed service fee is left off it, else null. */

@@ -15,9 +15,11 @@ function buildNameSlug(passenger: Passenger): string {
   return convertToAscii(`${surname} ${givenName}`)
     .toUpperCase()
     .replace(/'/g, '')
-    .replace(/[^A-Z0-9]+/g, '-')
+    .replace(/[^A-Z0-9]+/g, ' ')
+    .trim()
     .slice(0, MAX_NAME_LENGTH)
-    .replace(/^-|-$/g, '');
+    .trimEnd()
+    .replace(/ /g, '-');
 }
 
 /** Returns "AB12CD-RAO-ASHA.pdf". The ticket number is added when the name does not identify it. */

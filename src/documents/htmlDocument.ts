@@ -1,13 +1,24 @@
 import { i18n } from '../i18n';
+import type { DocumentFormat } from '../services/api/types';
 import type { Branding } from './branding';
 import { html, trustHtml, type HtmlContent } from './html';
 import { BASE_STYLES } from './styles/base';
 import { FLIGHT_STYLES } from './styles/flights';
 import type { DocumentSource } from './types';
 
+const TINT_ALPHA = '10';
 const CONTENT_SECURITY_POLICY = trustHtml(
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:",
 );
+
+// Banners and the DGCA notices fit beside a round trip on one page when the sheet is set smaller.
+const DENSE_SCALE = 0.9;
+
+function selectScale({ images }: Branding, format: DocumentFormat): number {
+  const isDense =
+    format === 'dgca' || images.headerBanner || images.footerBanner;
+  return isDense ? DENSE_SCALE : 1;
+}
 
 // A rule holds each image once, however many sheets repeat it: nine sheets with three 1 MB images
 // would otherwise make 36 MB of HTML. encodeURI removes every character that could end the rule.
@@ -24,6 +35,7 @@ function buildImageStyles({ images }: Branding): string {
 /** Wraps `body` in a self-contained document. `mediaStyles` suit it to paper or to the screen. */
 export function renderHtmlDocument(
   { ticket, settings, branding }: DocumentSource,
+  format: DocumentFormat,
   mediaStyles: string,
   body: HtmlContent,
 ): string {
@@ -31,10 +43,13 @@ export function renderHtmlDocument(
     BASE_STYLES + FLIGHT_STYLES + mediaStyles + buildImageStyles(branding),
   );
   const title = [branding.name, ticket.pnr].filter(Boolean).join(' · ');
-  // The last two digits are the tint's alpha.
-  const colors = `--brand: ${settings.brand_color}; --tint: ${settings.brand_color}10`;
+  const variables = [
+    `--brand: ${settings.brand_color}`,
+    `--tint: ${settings.brand_color}${TINT_ALPHA}`,
+    `--scale: ${selectScale(branding, format)}`,
+  ].join('; ');
   return html`<!doctype html>
-    <html lang="${i18n.language}" style="${colors}">
+    <html lang="${i18n.language}" style="${variables}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=794" />

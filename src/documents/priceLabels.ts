@@ -1,6 +1,6 @@
-import { i18n } from '../i18n';
 import type { Passenger, SettingsValues, Ticket } from '../services/api/types';
 import { listIssuedPassengers } from '../utils/passengerFlights';
+import { translateLabel } from '../utils/translateLabel';
 import { formatList, formatTaxName } from '../utils/travelLabels';
 import type { FoldableComponent, PriceLine } from './pricing';
 
@@ -9,11 +9,11 @@ function formatFareName(passengers: Passenger[], isBaseOnly: boolean): string {
     passenger => passenger.replaces_ticket_number !== null,
   ).length;
   if (reissueCount === 0) {
-    return i18n.t(
+    return translateLabel(
       isBaseOnly ? 'documents.price.baseFare' : 'documents.price.fare',
     );
   }
-  return i18n.t(
+  return translateLabel(
     reissueCount === passengers.length
       ? 'documents.price.fareDifference'
       : 'documents.price.fareAndDifference',
@@ -31,9 +31,11 @@ export function formatFareLabel(
     return fare;
   }
   const components = formatList(
-    includedComponents.map(name => i18n.t(`documents.price.included.${name}`)),
+    includedComponents.map(name =>
+      translateLabel(`documents.price.included.${name}`),
+    ),
   );
-  return i18n.t('documents.price.including', { fare, components });
+  return translateLabel('documents.price.including', { fare, components });
 }
 
 /** Returns "Service fee", between the prefix and suffix when `show_markup_codes` is on. */
@@ -41,7 +43,7 @@ export function formatMarkupLabel({
   toggles,
   texts,
 }: Pick<SettingsValues, 'toggles' | 'texts'>): string {
-  const label = i18n.t('documents.price.serviceFee');
+  const label = translateLabel('documents.price.serviceFee');
   return toggles.show_markup_codes
     ? `${texts.markup_prefix} ${label} ${texts.markup_suffix}`.trim()
     : label;
@@ -59,9 +61,9 @@ export function formatPriceLineLabel(
     case 'tax':
       return formatTaxName(line.code);
     case 'gst':
-      return `${settings.texts.gst_label || i18n.t('documents.price.gst')} (K3)`;
+      return `${settings.texts.gst_label || translateLabel('documents.price.gst')} (K3)`;
     case 'obFees':
-      return i18n.t('documents.price.obFees');
+      return translateLabel('documents.price.obFees');
     case 'markup':
       return formatMarkupLabel(settings);
   }
@@ -75,6 +77,6 @@ export function formatSharedTotalLabel(ticket: Ticket): string {
     passengers.length === count &&
     listIssuedPassengers(ticket).length === count;
   return isUnchanged
-    ? i18n.t('documents.price.totalForPassengers', { count })
-    : i18n.t('documents.price.totalForFirstIssued', { count });
+    ? translateLabel('documents.price.totalForPassengers', { count })
+    : translateLabel('documents.price.totalForFirstIssued', { count });
 }

@@ -44,6 +44,8 @@ function buildSampleSegment(
     to_terminal: to.terminal,
     dep: departure.format(moment.HTML5_FMT.DATETIME_LOCAL),
     arr: arrival.format(moment.HTML5_FMT.DATETIME_LOCAL),
+    dep_utc: null,
+    arr_utc: null,
     duration_minutes: DURATION_MINUTES,
     stop_count: 0,
     rbd: 'S',

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
-import { i18n } from '../i18n';
 import type { Segment } from '../services/api/types';
+import { translateLabel } from './translateLabel';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -24,7 +24,7 @@ export function formatFlightTime(localDateTime: string): string {
 export function formatFlightDate(localDateTime: string | null): string {
   return localDateTime
     ? formatLocalDate(localDateTime, 'ddd D MMM YYYY')
-    : i18n.t('travel.openDate');
+    : translateLabel('travel.openDate');
 }
 
 /** Formats "2027-01-22T08:15" as "Fri 22 Jan". */
@@ -42,11 +42,11 @@ export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) {
-    return i18n.t('travel.minutes', { minutes });
+    return translateLabel('travel.minutes', { minutes });
   }
   return minutes === 0
-    ? i18n.t('travel.hours', { hours })
-    : i18n.t('travel.hoursAndMinutes', { hours, minutes });
+    ? translateLabel('travel.hours', { hours })
+    : translateLabel('travel.hoursAndMinutes', { hours, minutes });
 }
 
 /** Returns "+1" or "-1" when `segment` arrives on another date, else null. */
@@ -70,8 +70,10 @@ export function calculateGroundMinutes(
   if (!arriving.arr || !departing.dep) {
     return null;
   }
-  return (
-    (Date.parse(`${departing.dep}Z`) - Date.parse(`${arriving.arr}Z`)) /
-    MILLISECONDS_PER_MINUTE
-  );
+  // Instants count a daylight saving change. An unknown airport has only its local clock.
+  const milliseconds =
+    arriving.arr_utc && departing.dep_utc
+      ? Date.parse(departing.dep_utc) - Date.parse(arriving.arr_utc)
+      : Date.parse(`${departing.dep}Z`) - Date.parse(`${arriving.arr}Z`);
+  return milliseconds / MILLISECONDS_PER_MINUTE;
 }

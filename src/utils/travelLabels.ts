@@ -1,6 +1,6 @@
-import { i18n } from '../i18n';
 import { travel } from '../i18n/en/travel';
 import type { ClassDisplay, Passenger, Segment } from '../services/api/types';
+import { translateLabel } from './translateLabel';
 
 type StatusName = keyof typeof travel.segmentStatus;
 
@@ -39,16 +39,16 @@ export function formatList(items: string[]): string {
   const leadingItems = items.slice(0, -1).join(', ');
   const lastItem = items.at(-1) ?? '';
   return leadingItems
-    ? i18n.t('travel.list', { leadingItems, lastItem })
+    ? translateLabel('travel.list', { leadingItems, lastItem })
     : lastItem;
 }
 
 export function formatPassengerType(type: Passenger['type']): string {
-  return i18n.t(`travel.passengerType.${type}`);
+  return translateLabel(`travel.passengerType.${type}`);
 }
 
 export function formatTicketStatus(status: Passenger['status']): string {
-  return i18n.t(`travel.ticketStatus.${status}`);
+  return translateLabel(`travel.ticketStatus.${status}`);
 }
 
 /** Describes a status code such as "HK". An unknown `code` is its own label. */
@@ -58,7 +58,7 @@ export function describeSegmentStatus(code: string): SegmentStatus {
   );
   return status
     ? {
-        label: i18n.t(`travel.segmentStatus.${status.name}`),
+        label: translateLabel(`travel.segmentStatus.${status.name}`),
         tone: status.tone,
       }
     : { label: code, tone: 'neutral' };
@@ -77,14 +77,14 @@ export function formatOperatingCarrier(segment: Segment): string | null {
   ) {
     return null;
   }
-  return i18n.t('travel.operatedBy', {
+  return translateLabel('travel.operatedBy', {
     carrier: segment.operating_carrier_name ?? segment.operating_carrier,
   });
 }
 
 /** Formats "3", "T3" or "Terminal 3" as "Terminal 3". */
 export function formatTerminal(terminal: string): string {
-  return i18n.t('travel.terminal', {
+  return translateLabel('travel.terminal', {
     terminal: terminal.replace(/^(terminal\s+|t(?=\d))/i, ''),
   });
 }
@@ -95,8 +95,8 @@ export function formatStops({ stop_count }: Segment): string | null {
     return null;
   }
   return stop_count === 0
-    ? i18n.t('travel.nonStop')
-    : i18n.t('travel.stops', { count: stop_count });
+    ? translateLabel('travel.nonStop')
+    : translateLabel('travel.stops', { count: stop_count });
 }
 
 /** Returns "Economy (S)", "Economy" or "Class S". A missing part is replaced by the other. */
@@ -105,7 +105,7 @@ export function formatTravelClass(
   classDisplay: ClassDisplay = 'both',
 ): string | null {
   if (!cabin || (rbd && classDisplay === 'rbd')) {
-    return rbd && i18n.t('travel.bookingClass', { rbd });
+    return rbd && translateLabel('travel.bookingClass', { rbd });
   }
   const cabinName =
     cabin.charAt(0).toUpperCase() +
@@ -117,16 +117,16 @@ export function formatTravelClass(
 export function formatBaggage(allowance: string): string {
   const [, digits = allowance, unit] = BAGGAGE_ALLOWANCE.exec(allowance) ?? [];
   if (NO_BAGGAGE.test(digits)) {
-    return i18n.t('travel.noBaggage');
+    return translateLabel('travel.noBaggage');
   }
   const quantity = Number(digits);
   switch (unit?.charAt(0).toUpperCase()) {
     case 'K':
-      return i18n.t('travel.kilograms', { weight: quantity });
+      return translateLabel('travel.kilograms', { weight: quantity });
     case 'L':
-      return i18n.t('travel.pounds', { weight: quantity });
+      return translateLabel('travel.pounds', { weight: quantity });
     case 'P':
-      return i18n.t('travel.pieces', { count: quantity });
+      return translateLabel('travel.pieces', { count: quantity });
     default:
       return allowance;
   }
@@ -135,18 +135,22 @@ export function formatBaggage(allowance: string): string {
 /** Formats "VJML" as "Vegetarian Jain". Other text is returned unchanged. */
 export function formatMeal(meal: string): string {
   const code = meal.toUpperCase();
-  return hasKey(travel.meals, code) ? i18n.t(`travel.meals.${code}`) : meal;
+  return hasKey(travel.meals, code)
+    ? translateLabel(`travel.meals.${code}`)
+    : meal;
 }
 
 /** Formats "YQ" as "Fuel surcharge (YQ)". */
 export function formatTaxName(code: string): string {
   const name = hasKey(travel.taxes, code)
-    ? i18n.t(`travel.taxes.${code}`)
-    : i18n.t('travel.otherTax');
+    ? translateLabel(`travel.taxes.${code}`)
+    : translateLabel('travel.otherTax');
   return `${name} (${code})`;
 }
 
 /** Formats 196.44 as "196.4 kg". */
 export function formatCo2(kilograms: number): string {
-  return i18n.t('travel.kilograms', { weight: Number(kilograms.toFixed(1)) });
+  return translateLabel('travel.kilograms', {
+    weight: Number(kilograms.toFixed(1)),
+  });
 }

@@ -1,6 +1,6 @@
-import { i18n } from '../i18n';
 import type { Segment } from '../services/api/types';
 import { calculateGroundMinutes, formatDuration } from './flightTimes';
+import { translateLabel } from './translateLabel';
 import { formatList } from './travelLabels';
 
 // IATA counts a stop of more than 24 hours as a stopover, which ends a journey.
@@ -38,8 +38,8 @@ function formatLayover(arriving: Segment, departing: Segment): string | null {
   }
   const duration = formatDuration(minutes);
   return arriving.to_iata === departing.from_iata
-    ? i18n.t('travel.layover', { duration, city })
-    : i18n.t('travel.layoverWithAirportChange', {
+    ? translateLabel('travel.layover', { duration, city })
+    : translateLabel('travel.layoverWithAirportChange', {
         duration,
         city,
         arrivalAirport: arriving.to_iata,
@@ -90,7 +90,7 @@ export function formatTripTitle(segments: Segment[]): string | null {
   destinations.delete(origin);
   return destinations.size === 0
     ? origin
-    : i18n.t('travel.tripTitle', {
+    : translateLabel('travel.tripTitle', {
         origin,
         destinations: formatList([...destinations]),
       });
@@ -103,13 +103,13 @@ export function formatTripType(segments: Segment[]): string | null {
     return null;
   }
   if (!inbound) {
-    return i18n.t('travel.tripType.oneWay');
+    return translateLabel('travel.tripType.oneWay');
   }
   const isRoundTrip =
     laterJourneys.length === 0 &&
     inbound.origin === outbound.destination &&
     inbound.destination === outbound.origin;
-  return i18n.t(
+  return translateLabel(
     isRoundTrip ? 'travel.tripType.roundTrip' : 'travel.tripType.multiCity',
   );
 }

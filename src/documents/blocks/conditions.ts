@@ -1,4 +1,4 @@
-import { i18n } from '../../i18n';
+import { translateLabel } from '../../utils/translateLabel';
 import { formatCo2 } from '../../utils/travelLabels';
 import { html, type Html, type HtmlContent } from '../html';
 import type { DocumentSource } from '../types';
@@ -29,13 +29,19 @@ export function renderConditions(
 ): HtmlContent {
   const { endorsement, fareRules, tourCode, co2 } = selectConditions(source);
   const conditionsSection = renderSection(
-    i18n.t('documents.labels.conditions'),
+    translateLabel('documents.labels.conditions'),
     renderFacts(
       [
-        [i18n.t('documents.labels.endorsement'), renderParagraph(endorsement)],
-        [i18n.t('documents.labels.fareRules'), renderParagraph(fareRules)],
-        [i18n.t('documents.labels.tourCode'), tourCode],
-        [i18n.t('documents.labels.co2'), co2],
+        [
+          translateLabel('documents.labels.endorsement'),
+          renderParagraph(endorsement),
+        ],
+        [
+          translateLabel('documents.labels.fareRules'),
+          renderParagraph(fareRules),
+        ],
+        [translateLabel('documents.labels.tourCode'), tourCode],
+        [translateLabel('documents.labels.co2'), co2],
       ],
       'conditions',
     ),
@@ -51,12 +57,4 @@ export function renderConditions(
     </div>`;
   }
   return [priceSection, conditionsSection];
-}
-
-export function renderTerms({ settings }: DocumentSource): Html | null {
-  const terms = renderParagraph(settings.texts.terms_text);
-  return renderSection(
-    i18n.t('documents.labels.terms'),
-    terms && html`<p class="small-print">${terms}</p>`,
-  );
 }

@@ -1,7 +1,7 @@
-import { i18n } from '../../i18n';
 import type { Passenger, Segment } from '../../services/api/types';
 import { formatDayMarker, formatFlightDate } from '../../utils/flightTimes';
 import { listFlownSegments } from '../../utils/passengerFlights';
+import { translateLabel } from '../../utils/translateLabel';
 import { listLegs } from '../../utils/trips';
 import { html, joinHtml, type Html } from '../html';
 import type { DocumentSource } from '../types';
@@ -23,11 +23,12 @@ const AIRCRAFT_ICON = html`<svg viewBox="0 0 20 20" aria-hidden="true">
 
 function renderAirport(endpoint: Endpoint, date: string | null): Html {
   const { code, city, airportName, terminalLabel, time } = endpoint;
+  const isCityInName = city !== null && airportName?.includes(city);
   return html`<div class="airport">
     <p class="airport-time">
       ${time} <span class="airport-code">${code}</span>
     </p>
-    <p class="muted">${joinHtml([city, airportName], ', ')}</p>
+    <p class="muted">${joinHtml([!isCityInName && city, airportName], ', ')}</p>
     <p class="muted">
       ${joinHtml([terminalLabel, date && html`<b>${date}</b>`], ' · ')}
     </p>
@@ -70,5 +71,5 @@ export function renderFlightCards(
         ${renderFlightCard(source, passengers, segment)}
       </div>`,
   );
-  return renderListSection(i18n.t('documents.labels.flights'), cards);
+  return renderListSection(translateLabel('documents.labels.flights'), cards);
 }

@@ -1,10 +1,10 @@
-import { i18n } from '../../i18n';
 import type { ClassDisplay, Segment } from '../../services/api/types';
 import {
   formatDayMarker,
   formatDuration,
   formatFlightTime,
 } from '../../utils/flightTimes';
+import { translateLabel } from '../../utils/translateLabel';
 import {
   describeSegmentStatus,
   formatFlightNumber,
@@ -64,7 +64,7 @@ export function renderFlightSummary(
   segment: Segment,
   classDisplay: ClassDisplay,
 ): Html {
-  const referenceLabel = i18n.t('documents.labels.airlineReference');
+  const referenceLabel = translateLabel('documents.labels.airlineReference');
   const details = [
     html`${segment.carrier_name} <b>${formatFlightNumber(segment)}</b>`,
     formatOperatingCarrier(segment),

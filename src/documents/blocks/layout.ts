@@ -1,4 +1,7 @@
+import type { Passenger } from '../../services/api/types';
 import { html, type Html, type HtmlContent } from '../html';
+
+const MAX_SHORT_NAME_LENGTH = 32;
 
 export type Fact = [label: string, value: HtmlContent];
 
@@ -48,6 +51,20 @@ export function renderListSection(title: string, items: Html[]): Html | null {
     </div>
     ${laterItems.map(item => html`<div class="item block">${item}</div>`)}
   </section>`;
+}
+
+/** Renders the name as ticketed. A long one is set smaller and can wrap after its slash. */
+export function renderPassengerName({ name }: Passenger): HtmlContent {
+  if (name.length <= MAX_SHORT_NAME_LENGTH) {
+    return name;
+  }
+  const givenNameIndex = name.indexOf('/') + 1;
+  const parts = [
+    name.slice(0, givenNameIndex),
+    html`<wbr />`,
+    name.slice(givenNameIndex),
+  ];
+  return html`<span class="long">${parts}</span>`;
 }
 
 export function renderParagraph(text: string | null): Html | null {

@@ -1,11 +1,13 @@
-import { i18n } from '../../i18n';
 import { formatIssueDate } from '../../utils/flightTimes';
+import { translateLabel } from '../../utils/translateLabel';
 import type { Branding } from '../branding';
 import { html, joinHtml, type Html } from '../html';
 import type { DocumentSource } from '../types';
+import { renderParagraph } from './layout';
 
-// A longer name would take three lines at the heading's size.
-const MAX_HEADING_NAME_LENGTH = 60;
+// Past either length, the agency's details are set smaller.
+const MAX_SHORT_NAME_LENGTH = 60;
+const MAX_SHORT_DETAILS_LENGTH = 240;
 
 function renderImage(
   branding: Branding,
@@ -27,21 +29,24 @@ export function renderHeader(
   gstNumber: string | null = null,
 ): Html {
   const headerText = settings.texts.header_text;
-  const isLongName = branding.name.length > MAX_HEADING_NAME_LENGTH;
+  const details = [...branding.addressParts, ...branding.contactParts].join('');
+  const isLong =
+    branding.name.length > MAX_SHORT_NAME_LENGTH ||
+    details.length > MAX_SHORT_DETAILS_LENGTH;
   return html`<header class="block">
     ${renderImage(branding, 'headerBanner')}
-    <div class="letterhead">
+    <div class="letterhead ${isLong && 'long'}">
       ${renderImage(branding, 'logo')}
       <div class="agency">
-        <p class="agency-name ${isLongName && 'long'}">${branding.name}</p>
+        <p class="agency-name">${branding.name}</p>
         <p class="muted">${joinHtml(branding.addressParts, ', ')}</p>
         <p class="muted">${joinHtml(branding.contactParts, ' · ')}</p>
       </div>
       <div class="document-title">
         <h1>${title}</h1>
-        ${renderDetail(i18n.t('documents.labels.issued'), formatIssueDate(ticket.issue_date))}
-        ${renderDetail(i18n.t('documents.labels.iataCode'), branding.iataCode)}
-        ${renderDetail(i18n.t('documents.labels.gstNumber'), gstNumber)}
+        ${renderDetail(translateLabel('documents.labels.issued'), formatIssueDate(ticket.issue_date))}
+        ${renderDetail(translateLabel('documents.labels.iataCode'), branding.iataCode)}
+        ${renderDetail(translateLabel('documents.labels.gstNumber'), gstNumber)}
       </div>
     </div>
     ${headerText && html`<p class="header-text">${headerText}</p>`}
@@ -50,22 +55,27 @@ export function renderHeader(
 
 export function renderFooter(
   { ticket, settings, branding }: DocumentSource,
-  notice: string = i18n.t('documents.notice'),
+  notice: string = translateLabel('documents.notice'),
 ): Html {
-  const footerText = settings.texts.footer_text;
+  const { terms_text: terms, footer_text: footerText } = settings.texts;
+  const termsLabel = html`<b>${translateLabel('documents.labels.terms')}</b>`;
+  const paragraphs = [
+    terms && html`${termsLabel} ${renderParagraph(terms)}`,
+    html`<span class="muted">${notice}</span>`,
+    footerText,
+    branding.supportNote && html`<b>${branding.supportNote}</b>`,
+  ];
   return html`<footer class="block">
-    <p class="muted">${notice}</p>
-    ${footerText && html`<p>${footerText}</p>`}
-    <p class="support">
-      <b>${branding.supportNote}</b>
+    <div class="footer-row">
+      <div>${paragraphs.map(text => text && html`<p>${text}</p>`)}</div>
       <span class="muted nowrap">${ticket.pnr}</span>
-    </p>
+    </div>
     ${renderImage(branding, 'footerBanner')}
   </footer>`;
 }
 
 export function formatTicketTitle(hasAmounts: boolean): string {
-  return i18n.t(
+  return translateLabel(
     hasAmounts
       ? 'documents.titles.ticket'
       : 'documents.titles.ticketWithoutAmounts',

@@ -1,12 +1,17 @@
-import { i18n } from '../../i18n';
 import type { Passenger, Segment } from '../../services/api/types';
 import { formatTicketNumber } from '../../utils/ticketNumbers';
+import { translateLabel } from '../../utils/translateLabel';
 import { formatPassengerType } from '../../utils/travelLabels';
 import { formatTripTitle, formatTripType } from '../../utils/trips';
 import { buildBarcodePayload } from '../barcodes';
 import { html, type Html } from '../html';
 import type { DocumentSource } from '../types';
-import { renderFacts, renderListSection, type Fact } from './layout';
+import {
+  renderFacts,
+  renderListSection,
+  renderPassengerName,
+  type Fact,
+} from './layout';
 
 function renderReference(reference: string): Html {
   return html`<span class="reference">${reference}</span>`;
@@ -14,7 +19,7 @@ function renderReference(reference: string): Html {
 
 function buildBookingFact({ ticket }: DocumentSource): Fact {
   return [
-    i18n.t('documents.labels.bookingReference'),
+    translateLabel('documents.labels.bookingReference'),
     renderReference(ticket.pnr),
   ];
 }
@@ -26,19 +31,19 @@ function listTicketFacts(
   const replacedNumber = passenger.replaces_ticket_number;
   return [
     [
-      i18n.t('documents.labels.ticketNumber'),
+      translateLabel('documents.labels.ticketNumber'),
       renderReference(formatTicketNumber(passenger.ticket_number)),
     ],
     [
-      i18n.t('documents.labels.conjunctionTickets'),
+      translateLabel('documents.labels.conjunctionTickets'),
       passenger.conjunction_ticket_numbers.map(formatTicketNumber).join(', '),
     ],
     [
-      i18n.t('documents.labels.replacedTicket'),
+      translateLabel('documents.labels.replacedTicket'),
       replacedNumber && formatTicketNumber(replacedNumber),
     ],
     [
-      i18n.t('documents.labels.email'),
+      translateLabel('documents.labels.email'),
       settings.toggles.show_passenger_contact && passenger.email,
     ],
   ];
@@ -48,7 +53,7 @@ function renderBarcode(
   { ticket, barcodes }: DocumentSource,
   passenger: Passenger,
 ): Html {
-  const label = i18n.t('documents.labels.barcode');
+  const label = translateLabel('documents.labels.barcode');
   return html`<div class="barcode" role="img" aria-label="${label}">
     ${barcodes.getSvg(buildBarcodePayload(ticket, passenger))}
   </div>`;
@@ -63,7 +68,7 @@ function renderPassengerContent(
   return html`<div class="passenger-row">
       <div class="passenger-details">
         <p>
-          <span class="passenger-name">${passenger.name}</span>
+          <span class="passenger-name">${renderPassengerName(passenger)}</span>
           <span class="muted nowrap"
             >${formatPassengerType(passenger.type)}</span
           >
@@ -72,7 +77,7 @@ function renderPassengerContent(
       </div>
       ${source.settings.toggles.show_barcode && renderBarcode(source, passenger)}
     </div>
-    ${note && html`<p class="note"><b>${i18n.t('documents.labels.note')}</b> ${note}</p>`}`;
+    ${note && html`<p class="note"><b>${translateLabel('documents.labels.note')}</b> ${note}</p>`}`;
 }
 
 /** Renders the holder of a one-passenger sheet, with the booking reference. */
@@ -85,6 +90,7 @@ export function renderPassenger(
     ...listTicketFacts(source, passenger),
   ];
   return html`<div class="passenger block">
+    <p class="label">${translateLabel('documents.labels.passenger')}</p>
     ${renderPassengerContent(source, passenger, facts)}
   </div>`;
 }

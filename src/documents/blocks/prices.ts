@@ -1,10 +1,16 @@
-import { i18n } from '../../i18n';
 import { formatAmount, formatMoney } from '../../utils/money';
+import { translateLabel } from '../../utils/translateLabel';
 import { html, type Html } from '../html';
 import { formatPriceLineLabel, formatSharedTotalLabel } from '../priceLabels';
 import { calculatePrice, hasSharedFare, type FareGroup } from '../pricing';
 import type { DocumentSource } from '../types';
-import { renderListSection, renderSection } from './layout';
+import {
+  renderListSection,
+  renderPassengerName,
+  renderSection,
+} from './layout';
+
+const CARDS_PER_ROW = 2;
 
 // The server refuses a booking whose issued fares are in different currencies.
 function getCurrency(groups: FareGroup[]): string {
@@ -21,11 +27,11 @@ function formatTotalLabel(
     return formatSharedTotalLabel(ticket);
   }
   if (ticketCount === 1) {
-    return i18n.t('documents.price.total');
+    return translateLabel('documents.price.total');
   }
   return groups.length === ticketCount
-    ? i18n.t('documents.price.totalForAllTickets', { ticketCount })
-    : i18n.t('documents.price.totalForSomeTickets', {
+    ? translateLabel('documents.price.totalForAllTickets', { ticketCount })
+    : translateLabel('documents.price.totalForSomeTickets', {
         shownCount: groups.length,
         ticketCount,
       });
@@ -65,7 +71,7 @@ export function renderPriceSection(
   source: DocumentSource,
   groups: FareGroup[],
   ticketCount: number,
-  title: string = i18n.t('documents.labels.fare'),
+  title: string = translateLabel('documents.labels.fare'),
 ): Html | null {
   if (groups.length === 0) {
     return null;
@@ -78,7 +84,7 @@ export function renderPriceSection(
 
 function renderFareCard(source: DocumentSource, group: FareGroup): Html {
   return html`<div class="fare-card">
-    <h3>${group.passengers.map(passenger => passenger.name)}</h3>
+    <h3>${group.passengers.map(renderPassengerName)}</h3>
     ${renderPriceTable(source, [group], 1)}
   </div>`;
 }
@@ -95,23 +101,19 @@ export function renderFareCards(
     <span>${formatTotalLabel(source, groups, ticketCount)}</span>
     <span>${formatMoney(total, currency)}</span>
   </p>`;
-  // Four cards make two even rows.
-  const columnCount = groups.length === 4 ? 2 : Math.min(groups.length, 3);
   const rows: Html[] = [];
-  for (let index = 0; index < groups.length; index += columnCount) {
+  for (let index = 0; index < groups.length; index += CARDS_PER_ROW) {
     const cards = groups
-      .slice(index, index + columnCount)
+      .slice(index, index + CARDS_PER_ROW)
       .map(group => renderFareCard(source, group));
-    const isLastRow = index + columnCount >= groups.length;
+    const isLastRow = index + CARDS_PER_ROW >= groups.length;
     rows.push(
-      html`<div class="fare-cards" style="--columns: ${String(columnCount)}">
-          ${cards}
-        </div>
+      html`<div class="fare-cards">${cards}</div>
         ${isLastRow && grandTotal}`,
     );
   }
   return renderListSection(
-    `${i18n.t('documents.labels.fares')} (${currency})`,
+    `${translateLabel('documents.labels.fares')} (${currency})`,
     rows,
   );
 }

@@ -1,14 +1,14 @@
-import { i18n } from '../../i18n';
 import type { Passenger, Segment, Toggles } from '../../services/api/types';
 import {
   getBookingSeatAndMeal,
   listPassengerFlights,
   type PassengerFlight,
 } from '../../utils/passengerFlights';
+import { translateLabel } from '../../utils/translateLabel';
 import { formatBaggage, formatMeal } from '../../utils/travelLabels';
 import { html, type Html } from '../html';
 import type { DocumentSource } from '../types';
-import { renderFacts, type Fact } from './layout';
+import { renderFacts, renderPassengerName, type Fact } from './layout';
 
 const SERVICE_NAMES = ['seat', 'meal', 'baggage', 'fareBasis'] as const;
 
@@ -38,7 +38,7 @@ function formatServices(
 
 function listServiceFacts({ services }: ServiceRow): Fact[] {
   return SERVICE_NAMES.map(name => [
-    i18n.t(`documents.labels.${name}`),
+    translateLabel(`documents.labels.${name}`),
     services[name],
   ]);
 }
@@ -55,19 +55,21 @@ function renderServiceTable(
   }
   const headings = names.map(
     name =>
-      html`<th class="${name}">${i18n.t(`documents.labels.${name}`)}</th>`,
+      html`<th class="${name}">
+        ${translateLabel(`documents.labels.${name}`)}
+      </th>`,
   );
   const bodyRows = rows.map(
     ({ passenger, services }) =>
       html`<tr>
-        <th scope="row">${passenger.name}</th>
+        <th scope="row">${renderPassengerName(passenger)}</th>
         ${names.map(name => html`<td>${services[name] ?? '–'}</td>`)}
       </tr>`,
   );
   return html`<table>
     <thead>
       <tr>
-        <th>${i18n.t('documents.labels.passenger')}</th>
+        <th>${translateLabel('documents.labels.passenger')}</th>
         ${headings}
       </tr>
     </thead>
@@ -96,8 +98,8 @@ export function renderServices(
     toggles,
   );
   const bookingFacts: Fact[] = [
-    [i18n.t('documents.labels.bookingSeats'), seat],
-    [i18n.t('documents.labels.bookingMeals'), meal],
+    [translateLabel('documents.labels.bookingSeats'), seat],
+    [translateLabel('documents.labels.bookingMeals'), meal],
   ];
   const blocks =
     passengers.length === 1

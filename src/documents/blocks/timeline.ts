@@ -1,10 +1,10 @@
-import { i18n } from '../../i18n';
 import type { Passenger, Segment } from '../../services/api/types';
 import {
   formatDayMarker,
   formatFlightDate,
   formatShortFlightDate,
 } from '../../utils/flightTimes';
+import { translateLabel } from '../../utils/translateLabel';
 import { listLegs } from '../../utils/trips';
 import { html, joinHtml, type Html, type HtmlContent } from '../html';
 import type { DocumentSource } from '../types';
@@ -84,13 +84,15 @@ export function renderTimeline(
   segments: Segment[],
 ): Html | null {
   const dates = segments.map(segment => formatFlightDate(segment.dep));
-  const entries = listLegs(segments).map(({ segment, layoverLabel }, index) => {
+  const legs = listLegs(segments);
+  const entries = legs.map(({ segment, layoverLabel }, index) => {
     const isDateShown = !layoverLabel || dates[index] !== dates[index - 1];
+    const nextLayoverLabel = legs[index + 1]?.layoverLabel;
     return html`
-      ${layoverLabel && renderStep('connection', null, layoverLabel)}
       ${isDateShown && html`<p class="day">${dates[index]}</p>`}
       ${renderFlightSteps(source, passengers, segment)}
+      ${nextLayoverLabel && renderStep('connection', null, nextLayoverLabel)}
     `;
   });
-  return renderListSection(i18n.t('documents.labels.journey'), entries);
+  return renderListSection(translateLabel('documents.labels.journey'), entries);
 }

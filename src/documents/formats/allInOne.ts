@@ -1,7 +1,7 @@
-import { i18n } from '../../i18n';
 import type { Passenger } from '../../services/api/types';
 import { listFlownSegments } from '../../utils/passengerFlights';
-import { renderConditions, renderTerms } from '../blocks/conditions';
+import { translateLabel } from '../../utils/translateLabel';
+import { renderConditions } from '../blocks/conditions';
 import { renderFlightCards } from '../blocks/flightCards';
 import {
   formatTicketTitle,
@@ -28,7 +28,7 @@ export function renderAllInOne(
     renderPassengerList(
       source,
       passengers,
-      i18n.t('documents.labels.passengers', { count: ticketCount }),
+      translateLabel('documents.labels.passengers', { count: ticketCount }),
     ),
     renderFlightCards(source, passengers),
     hasOneFare
@@ -40,7 +40,6 @@ export function renderAllInOne(
           renderFareCards(source, groups, ticketCount),
           renderConditions(source),
         ],
-    renderTerms(source),
     renderFooter(source),
   ];
 }

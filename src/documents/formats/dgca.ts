@@ -1,6 +1,6 @@
-import { i18n } from '../../i18n';
 import type { Passenger, Ticket } from '../../services/api/types';
-import { renderConditions, renderTerms } from '../blocks/conditions';
+import { translateLabel } from '../../utils/translateLabel';
+import { renderConditions } from '../blocks/conditions';
 import { renderFlightCards } from '../blocks/flightCards';
 import { renderSection } from '../blocks/layout';
 import { renderFooter, renderHeader } from '../blocks/letterhead';
@@ -12,16 +12,20 @@ import type { DocumentSource } from '../types';
 
 function renderNotices(ticket: Ticket): Html | null {
   const fareRulesNotice =
-    ticket.fare_rules && i18n.t('documents.dgcaNotices.fareRules');
+    ticket.fare_rules && translateLabel('documents.dgcaNotices.fareRules');
   return renderSection(
-    i18n.t('documents.labels.notices'),
-    html`<ul class="small-print">
-      <li>${fareRulesNotice} ${i18n.t('documents.dgcaNotices.refund')}</li>
-      <li>${i18n.t('documents.dgcaNotices.statutoryRefund')}</li>
-      <li><b>${i18n.t('documents.dgcaNotices.rights')}</b></li>
-      <li><b>${i18n.t('documents.dgcaNotices.identityAndHandBag')}</b></li>
-      <li>${i18n.t('documents.dgcaNotices.carriage')}</li>
-      <li>${i18n.t('documents.dgcaNotices.taxInvoice')}</li>
+    translateLabel('documents.labels.notices'),
+    html`<ul class="notices">
+      <li>
+        ${fareRulesNotice} ${translateLabel('documents.dgcaNotices.refund')}
+      </li>
+      <li>${translateLabel('documents.dgcaNotices.statutoryRefund')}</li>
+      <li><b>${translateLabel('documents.dgcaNotices.rights')}</b></li>
+      <li>
+        <b>${translateLabel('documents.dgcaNotices.identityAndHandBag')}</b>
+      </li>
+      <li>${translateLabel('documents.dgcaNotices.carriage')}</li>
+      <li>${translateLabel('documents.dgcaNotices.taxInvoice')}</li>
     </ul>`,
   );
 }
@@ -35,14 +39,13 @@ export function renderDgca(
   return [
     renderHeader(
       source,
-      i18n.t('documents.titles.receipt'),
+      translateLabel('documents.titles.receipt'),
       source.branding.gstNumber,
     ),
     renderPassenger(source, passenger),
     renderFlightCards(source, [passenger]),
     renderConditions(source, renderPriceSection(source, groups, 1)),
     renderNotices(source.ticket),
-    renderTerms(source),
-    renderFooter(source, i18n.t('documents.dgcaNotice')),
+    renderFooter(source, translateLabel('documents.dgcaNotice')),
   ];
 }

@@ -1,7 +1,7 @@
-import { i18n } from '../../i18n';
 import type { Passenger } from '../../services/api/types';
 import { listFlownSegments } from '../../utils/passengerFlights';
-import { renderConditions, renderTerms } from '../blocks/conditions';
+import { translateLabel } from '../../utils/translateLabel';
+import { renderConditions } from '../blocks/conditions';
 import { renderFooter, renderHeader } from '../blocks/letterhead';
 import { renderBooking, renderPassengerList } from '../blocks/passengers';
 import { renderPriceSection } from '../blocks/prices';
@@ -20,19 +20,18 @@ export function renderItinerary(
     source,
     listVisibleFareGroups(source, passengers),
     ticketCount,
-    i18n.t('documents.labels.priceSummary'),
+    translateLabel('documents.labels.priceSummary'),
   );
   return [
-    renderHeader(source, i18n.t('documents.titles.itinerary')),
+    renderHeader(source, translateLabel('documents.titles.itinerary')),
     renderBooking(source, segments),
     renderTimeline(source, passengers, segments),
     renderPassengerList(
       source,
       passengers,
-      i18n.t('documents.labels.travellers', { count: ticketCount }),
+      translateLabel('documents.labels.travellers', { count: ticketCount }),
     ),
     renderConditions(source, priceSection),
-    renderTerms(source),
     renderFooter(source),
   ];
 }

@@ -1,5 +1,5 @@
 import type { Passenger } from '../../services/api/types';
-import { renderConditions, renderTerms } from '../blocks/conditions';
+import { renderConditions } from '../blocks/conditions';
 import { renderFlightCards } from '../blocks/flightCards';
 import {
   formatTicketTitle,
@@ -22,7 +22,6 @@ export function renderSeparate(
     renderPassenger(source, passenger),
     renderFlightCards(source, [passenger]),
     renderConditions(source, renderPriceSection(source, groups, 1)),
-    renderTerms(source),
     renderFooter(source),
   ];
 }

@@ -10,10 +10,10 @@ body {
 }
 table { width: 100%; border-collapse: collapse; }
 th { font-weight: inherit; text-align: left; }
-h2, dt, thead th { font-size: 0.8rem; letter-spacing: 0.05em; text-transform: uppercase; }
+h2, dt, thead th, .label { font-size: 0.8rem; letter-spacing: 0.05em; text-transform: uppercase; }
 h2 { margin-bottom: 0.6rem; color: var(--brand); font-size: 0.92rem; break-after: avoid; }
-dt, thead th, .muted { color: var(--muted); }
-section { margin-top: 1.5rem; }
+dt, thead th, .label, .muted { color: var(--muted); }
+section { margin-top: 1.4rem; }
 .block { break-inside: avoid; }
 .paragraph { white-space: pre-line; }
 .nowrap { white-space: nowrap; }
@@ -32,16 +32,19 @@ header .banner { margin-bottom: 1.2rem; }
 .logo { flex: none; max-width: 13rem; max-height: 4.8rem; object-fit: contain; }
 .agency { flex: 1; min-width: 0; }
 .agency-name, h1 { font-size: 1.65rem; font-weight: 700; line-height: 1.25; }
-.agency-name.long { font-size: 1.15rem; }
+.letterhead.long { align-items: flex-start; }
+.letterhead.long .agency { font-size: 0.87rem; }
+.letterhead.long .agency-name { margin-bottom: 0.2rem; font-size: 1.15rem; }
 .document-title { flex: none; align-self: flex-start; margin-left: 1rem; text-align: right; }
 h1 { color: var(--brand); }
 .header-text { padding: 0.6rem 1rem; background: var(--tint); text-align: center; }
 
-.passenger { padding: 1.2rem 0; border-bottom: 1px solid var(--rule); }
+.passenger { padding: 1rem 0; border-bottom: 1px solid var(--rule); }
 .passenger-row { display: flex; align-items: center; gap: 2rem; }
 .passenger-details { flex: 1; min-width: 0; }
 .passenger-name { margin-right: 0.3rem; font-size: 1.6rem; font-weight: 700; line-height: 1.3; }
-.passenger .facts { margin-top: 0.6rem; }
+.passenger-name .long { font-size: 1.15rem; }
+.passenger .facts { margin-top: 0.5rem; }
 .reference { font-size: 1.3rem; font-weight: 700; }
 .passenger.listed { padding: 0.7rem 0; }
 .listed .passenger-name { font-size: 1.25rem; }
@@ -70,27 +73,27 @@ h1 { color: var(--brand); }
   padding-top: 0.6rem; border-top: 1px solid; font-size: 1.3rem; font-weight: 700;
 }
 .fare-cards {
-  display: grid; grid-template-columns: repeat(var(--columns), minmax(0, 1fr)); gap: 0.8rem;
+  display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 0.8rem;
   margin-bottom: 0.8rem;
 }
 .fare-card {
-  padding: 0.8rem 1rem; border: 1px solid var(--rule); border-radius: 0.7rem; font-size: 0.92rem;
+  padding: 0.8rem 1rem; border: 1px solid var(--rule); border-radius: 0.7rem;
 }
 .fare-card h3 { margin-bottom: 0.3rem; font-size: 1rem; }
+.fare-card .price tbody tr:not(:last-child) > * { padding-bottom: 0; }
 .fare-card .price tfoot tr > * { padding-top: 0.4rem; border-color: var(--rule); font-size: 1rem; }
 .grand-total {
   display: flex; justify-content: space-between; gap: 1rem; padding: 0.8rem 1rem;
   border-radius: 0.7rem; background: var(--tint); font-size: 1.3rem; font-weight: 700;
 }
 
-.small-print { font-size: 0.87rem; }
-.small-print ul { padding-left: 1.2rem; }
-.small-print li + li { margin-top: 0.15rem; }
+.notices { padding-left: 1.2rem; font-size: 0.95rem; }
+.notices li + li { margin-top: 0.15rem; }
 footer {
-  margin-top: 1.5rem; padding-top: 0.9rem; border-top: 1px solid var(--rule);
+  margin-top: 1.3rem; padding-top: 0.8rem; border-top: 1px solid var(--rule);
   font-size: 0.87rem; break-before: avoid;
 }
-footer > * + * { margin-top: 0.4rem; }
-footer .banner { margin-top: 1rem; }
-.support { display: flex; justify-content: space-between; gap: 2rem; }
+footer p + p { margin-top: 0.3rem; }
+footer .banner { margin-top: 0.8rem; }
+.footer-row { display: flex; align-items: flex-end; justify-content: space-between; gap: 1.5rem; }
 `;

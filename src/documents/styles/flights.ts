@@ -23,12 +23,13 @@ export const FLIGHT_STYLES = `
 .path-line svg { width: 1.3rem; height: 1.3rem; fill: var(--brand); }
 .services { padding: 0.65rem 1.3rem; border-top: 1px dashed var(--rule); }
 .services .facts { gap: 0.4rem 1.5rem; }
-.services .facts > div { min-width: 12.5rem; }
+.services .facts > div { flex: 1 1 auto; }
 .services th, .services td { padding: 0.13rem 1rem 0.13rem 0; vertical-align: top; }
 .services table { table-layout: fixed; }
-.services tr > :first-child { width: 31%; }
-.services .seat { width: 9%; }
-.services .meal { width: 26%; }
+.services tr > :first-child { width: 27%; }
+.services .seat { width: 8%; }
+.services .meal { width: 31%; }
+.services .baggage { width: 21%; }
 .services tr > :last-child { padding-right: 0; }
 .services tbody th { font-weight: 500; }
 
@@ -36,7 +37,7 @@ export const FLIGHT_STYLES = `
   padding: 0.5rem 1.3rem; border-radius: 0.5rem; background: var(--tint);
   font-size: 1.1rem; font-weight: 700;
 }
-.item + .item .day { margin-top: 1rem; }
+.item + .item .day { margin-top: 0.9rem; }
 .day + .step { margin-top: 0.8rem; }
 .step { display: flex; }
 .step-time { flex: none; width: 7.8rem; padding-left: 1.3rem; }
@@ -47,14 +48,16 @@ export const FLIGHT_STYLES = `
 .departure .step-body::before, .connection .step-body::before {
   content: ''; top: 0.85rem; bottom: -0.85rem; margin-left: -1px; border-left: 2px solid var(--brand);
 }
-.connection .step-body::before { top: -0.3rem; bottom: -0.3rem; border-left-style: dotted; }
+.connection .step-body::before { top: 0; bottom: 0; border-color: var(--rule); }
 .departure .step-body::after, .arrival .step-body::after {
   content: ''; top: 0.35rem; width: 1rem; height: 1rem; margin-left: -0.5rem;
   border: 2px solid var(--brand); border-radius: 50%; background: #fff;
+}
+.arrival:not(:last-child) .step-body::before {
+  content: ''; top: 0.85rem; bottom: 0; margin-left: -1px; border-left: 2px solid var(--rule);
 }
 .arrival .step-body::after { background: var(--brand); }
 .connection .step-body { padding-top: 0.9rem; padding-bottom: 0.9rem; font-weight: 500; }
 .step .flight { margin: 0.5rem 0 0.6rem; }
 .step .flight-heading { background: none; }
-.step .services .facts > div { min-width: 9rem; }
 `;

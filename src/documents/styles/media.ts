@@ -1,8 +1,12 @@
-// Every length is in rem, so the root font size scales a sheet: 12px makes A4 66.17rem wide.
+// Lengths within a sheet are in rem, so the root font size scales it.
 
 export const PRINT_STYLES = `
 @page { size: A4; margin: 12mm; }
-html { font-size: 12px; }
+html { font-size: calc(12px * var(--scale)); }
+/* WebKit prints A4 at 744px, Chromium at 794px. */
+@media print and (max-width: 680px) { html { font-size: calc(11.25px * var(--scale)); } }
+/* Chromium clips a border that touches the page margin. */
+body { padding: 0 1px; }
 .sheet + .sheet { break-before: page; }
 `;
 
@@ -15,12 +19,12 @@ const PREVIEW_COLORS = {
 export function buildPreviewStyles(colorScheme: 'light' | 'dark'): string {
   const { backdrop, caption } = PREVIEW_COLORS[colorScheme];
   return `
-html { font-size: 1.36vw; background: ${backdrop}; }
+html { font-size: calc(1.36vw * var(--scale)); background: ${backdrop}; }
 body { padding: 0 5vw 5vw; }
-.caption { margin: 2.4rem 0 1.4rem; color: ${caption}; font-size: 2.4rem; font-weight: 500; }
+.caption { margin: 3.2vw 0 2vw; color: ${caption}; font-size: 3.3vw; font-weight: 500; }
 .sheet {
-  min-height: 93.55rem; padding: 3.78rem; border-radius: 0.4rem; background: #fff;
-  box-shadow: 0 0.3rem 1.4rem rgba(0, 0, 0, 0.2);
+  min-height: 127.3vw; padding: 5.14vw; border-radius: 0.5vw; background: #fff;
+  box-shadow: 0 0.4vw 2vw rgba(0, 0, 0, 0.2);
 }
 `;
 }

@@ -59,7 +59,7 @@ export const documents = {
     fare: 'Fare',
     fares: 'Fares',
     priceSummary: 'Price summary',
-    terms: 'Terms',
+    terms: 'Terms:',
     notices: 'Important notices',
   },
   price: {
@@ -81,9 +81,8 @@ export const documents = {
     totalForSomeTickets: 'Total for {{shownCount}} of {{ticketCount}} tickets',
   },
   notice:
-    "All times are local to the airport. Carry a government photo ID. Carriage is subject to the airline's conditions of carriage. This is not a boarding pass.",
-  dgcaNotice:
-    'All times are local to the airport. This is not a boarding pass.',
+    "All times are local. Carry a government photo ID. Carriage is subject to the airline's conditions of carriage. This is not a boarding pass.",
+  dgcaNotice: 'All times are local. This is not a boarding pass.',
   dgcaNotices: {
     fareRules: 'Cancellation and change charges follow the fare rules.',
     refund: 'Ask us for the refund due and its break-up.',
