@@ -1,5 +1,6 @@
 import pytest
 
+from farefold.agencies import sub_agencies
 from farefold.orm import generate_id
 from tests.accounts import get_error, get_me, update_user
 from tests.branding_factories import build_sub_agency
@@ -66,3 +67,9 @@ def test_unknown_logo_is_refused(client, admin):
     response = create_sub_agency(client, admin, logo_url=f"/uploads/{generate_id()}")
 
     assert get_error(response) == (422, "invalid_image")
+
+
+def test_sub_agency_count_is_limited(client, admin, sub_agency_id, monkeypatch):
+    monkeypatch.setattr(sub_agencies, "MAX_SUB_AGENCY_COUNT", 1)
+
+    assert get_error(create_sub_agency(client, admin)) == (409, "limit_reached")

@@ -1,5 +1,8 @@
+from dataclasses import replace
+
 import pytest
 
+from farefold.users import service
 from tests import factories
 from tests.accounts import (
     EMAIL,
@@ -142,3 +145,16 @@ def test_refused_invitation_creates_no_user(client, admin):
     invite_user(client, admin, pcc_codes=["UNKNOWN"])
 
     assert len(client.get("/users", headers=admin.headers).json()) == 1
+
+
+def test_user_count_is_limited(client, admin, monkeypatch):
+    monkeypatch.setattr(service, "MAX_USER_COUNT", 1)
+
+    assert get_error(invite_user(client, admin)) == (409, "limit_reached")
+
+
+def test_invitations_of_an_agency_are_throttled(client, admin, invited_id, monkeypatch):
+    throttle = replace(service.INVITATIONS_PER_AGENCY, max_attempt_count=1)
+    monkeypatch.setattr(service, "INVITATIONS_PER_AGENCY", throttle)
+
+    assert get_error(resend_invitation(client, admin, invited_id)) == (429, "too_many_attempts")

@@ -1,12 +1,13 @@
 from datetime import date, datetime
 from typing import Literal
 
-from pydantic import EmailStr, Field, field_validator
+from pydantic import Field, field_validator
 
 from farefold.agencies.identifiers import parse_gstin, parse_iata_code, parse_time_zone
 from farefold.auth.schemas import NewPassword
 from farefold.fields import (
     CurrencyCode,
+    EmailOrEmpty,
     Line,
     PccCode,
     RequiredLine,
@@ -81,13 +82,8 @@ class SubAgencyUpdate(Schema):
     address1: Line
     address2: Line
     phone: Line
-    email: EmailStr | Literal[""]
+    email: EmailOrEmpty
     logo_url: UploadUrl | None
-
-    @field_validator("email", mode="before")
-    @classmethod
-    def strip_email(cls, value: object) -> object:
-        return value.strip() if isinstance(value, str) else value
 
 
 class SubAgency(Schema):
