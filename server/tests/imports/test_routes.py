@@ -1,16 +1,20 @@
 import json
 import logging
 from datetime import timedelta
-from pathlib import Path
 from zoneinfo import ZoneInfo
 
 import pytest
-from sqlalchemy import select
 
 from farefold import clock
 from farefold.imports.logs import purge_old_import_logs
 from farefold.imports.service import EVENTS_PER_BATCH
-from farefold.orm import Base
+from tests.databases import read_all_rows
+from tests.imports.parsers.samples import (
+    CARD_NUMBER,
+    PASSPORT_NUMBERS,
+    RECORD_NAMES,
+    get_record_path,
+)
 from tests.ticket_factories import (
     build_fare,
     build_passenger,
@@ -19,8 +23,7 @@ from tests.ticket_factories import (
     fetch_ticket,
 )
 
-RECORDS_DIRECTORY = Path(__file__).parent / "parsers" / "records"
-SENSITIVE_NUMBERS = ["4111111111111111", "Z0000001", "Z0000002", "Z0000003"]
+SENSITIVE_NUMBERS = [CARD_NUMBER, *PASSPORT_NUMBERS]
 PLAIN_TICKET = (
     '{"pnr":"AB12CD","pcc":"DEL1A2B","issue_date":"2025-01-10","passengers":[{"index":0,'
     '"name":"RAO/ASHA","type":"ADT","ticket_number":"0981234567890","email":null}],'
@@ -37,11 +40,6 @@ def fetch_overview(client, user):
     return client.get("/imports", headers=user.headers).json()
 
 
-def dump_database(database):
-    with database.read() as connection:
-        return str([connection.execute(select(t)).all() for t in Base.metadata.sorted_tables])
-
-
 def test_ticket_in_the_plain_shape_imports(client, agent, post_file):
     post_file(PLAIN_TICKET)
 
@@ -55,7 +53,7 @@ def test_repeated_file_is_a_duplicate(post_file):
 
 
 def test_record_without_an_air_ticket_is_skipped(post_file):
-    result = post_file((RECORDS_DIRECTORY / "air/itinerary_only.air").read_bytes()).json()
+    result = post_file(get_record_path("air/itinerary_only").read_bytes()).json()
 
     assert (result["outcome"], result["detail"]) == ("skipped", "itinerary only")
 
@@ -135,7 +133,7 @@ def test_access_token_cannot_import(client, admin):
 
 
 def test_key_is_not_stored(database, import_key):
-    assert import_key["key"] not in dump_database(database)
+    assert import_key["key"] not in str(read_all_rows(database))
 
 
 def test_key_list_shows_the_last_use(client, admin, post_file):
@@ -148,12 +146,12 @@ def test_key_list_shows_the_last_use(client, admin, post_file):
 
 def test_card_and_passport_numbers_reach_neither_database_nor_logs(database, post_file, caplog):
     caplog.set_level(logging.DEBUG, logger="farefold")
-    records = [path.read_bytes() for path in sorted(RECORDS_DIRECTORY.glob("*/*.[ami][iu]r"))]
+    records = [get_record_path(name).read_bytes() for name in RECORD_NAMES]
     for record in records:
         post_file(record)
         post_file(record[: len(record) * 9 // 10])
 
-    retained_text = dump_database(database) + caplog.text
+    retained_text = str(read_all_rows(database)) + caplog.text
 
     assert all(number.encode() in b"".join(records) for number in SENSITIVE_NUMBERS)
     assert [number for number in SENSITIVE_NUMBERS if number in retained_text] == []

@@ -3,6 +3,7 @@
 from farefold.imports.merge_fares import assign_fare_groups, merge_fare_groups
 from farefold.imports.merge_segments import merge_segments, remove_unused_segments
 from farefold.orm import generate_id
+from farefold.tickets.schemas import Passenger, Segment
 from farefold.tickets.source import MAX_PASSENGER_COUNT, SourceTicket
 from farefold.tickets.stored import FareGroup, StoredTicket
 
@@ -10,10 +11,14 @@ RESTATABLE_FIELDS = ("tour_code", "endorsement", "fare_rules", "co2_kg")
 
 
 def create_stored_ticket(source: SourceTicket) -> StoredTicket:
-    ticket = StoredTicket.model_validate(
-        source.model_dump(exclude_none=True) | {"id": generate_id()}
-    )
-    ticket.passengers.sort(key=lambda passenger: passenger.index)
+    # `source` is already valid, and validating it again would take a third of an import's time.
+    passengers = [Passenger.model_construct(**vars(passenger)) for passenger in source.passengers]
+    added_values = {
+        "id": generate_id(),
+        "passengers": sorted(passengers, key=lambda passenger: passenger.index),
+        "segments": [Segment.model_construct(**vars(segment)) for segment in source.segments],
+    }
+    ticket = StoredTicket.model_construct(**(vars(source) | added_values))
     if ticket.passengers[0].fare is None:
         numbers = [passenger.ticket_number for passenger in ticket.passengers]
         ticket.shared_fares = [FareGroup(ticket_numbers=numbers, fare=ticket.fare)]

@@ -29,7 +29,7 @@ Airports = dict[str, Airport]
 
 def refresh_airports(connection: Connection) -> None:
     connection.execute(delete(AirportRow))
-    connection.execute(insert(AirportRow), [asdict(airport) for airport in _build_airports()])
+    connection.execute(insert(AirportRow), [asdict(airport) for airport in build_airports()])
 
 
 def load_airports(connection: Connection) -> Airports:
@@ -37,7 +37,7 @@ def load_airports(connection: Connection) -> Airports:
     return {row["iata"]: Airport(**row) for row in rows}
 
 
-def _build_airports() -> list[Airport]:
+def build_airports() -> list[Airport]:
     with (
         files("farefold.reference")
         .joinpath("airport_corrections.csv")

@@ -33,10 +33,10 @@ def add_details(
         if ticket.issued_at:
             ticket.issued_at_local = clock.format_local_time(ticket.issued_at, caller.time_zone)
         for segment in ticket.segments:
-            _add_segment_details(segment, airports)
+            add_segment_details(segment, airports)
 
 
-def _add_segment_details(segment: Segment, airports: Airports) -> None:
+def add_segment_details(segment: Segment, airports: Airports) -> None:
     carrier_names = load_carrier_names()
     segment.carrier_name = carrier_names.get(segment.carrier)
     if operator := segment.operating_carrier:

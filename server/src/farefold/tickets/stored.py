@@ -2,8 +2,6 @@
 
 from typing import Any
 
-from pydantic import Field
-
 from farefold.fields import Schema
 from farefold.tickets.fares import Fare
 from farefold.tickets.schemas import Passenger, Segment, Ticket, TicketEmailStatus
@@ -19,7 +17,7 @@ class StoredTicket(Ticket):
 
     # Empty when fares are per passenger. A booking that was ticketed in several steps on one day
     # has one entry for each step, so that `fare` can leave out a step whose tickets were voided.
-    shared_fares: list[FareGroup] = Field(default_factory=list)
+    shared_fares: list[FareGroup] = []
 
 
 def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
