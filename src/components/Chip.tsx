@@ -46,7 +46,7 @@ export function Chip({
           borderColor: selected ? colors.primaryContainer : colors.border,
         },
       ]}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, dropdown && styles.dropdownContent]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={18} color="primary" />}
       <Text
@@ -83,9 +83,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    gap: 4,
+    paddingHorizontal: 12,
   },
+  dropdownContent: { paddingRight: 8 },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
   rowContent: { gap: 8, paddingHorizontal: spacing.page },

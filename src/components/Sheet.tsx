@@ -105,7 +105,10 @@ export function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={padded ? styles.content : styles.rows}
+            contentContainerStyle={[
+              padded ? styles.content : styles.rows,
+              Boolean(footer) && styles.aboveFooter,
+            ]}
           >
             {children}
           </ScrollView>
@@ -164,5 +167,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page - spacing.cardPadding,
     paddingBottom: 12,
   },
-  footer: { gap: 8, paddingHorizontal: spacing.page, paddingBottom: 16 },
+  aboveFooter: { paddingBottom: 8 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.page,
+    paddingTop: 12,
+    paddingBottom: 16,
+  },
 });

@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingVertical: 28,
   },
-  title: { marginTop: 18, maxWidth: 320 },
+  title: { marginTop: 18, maxWidth: 270 },
   message: { marginTop: 6, maxWidth: 300 },
   actions: { gap: 8, marginTop: 18, minWidth: 150 },
 });
