@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TicketListScreen } from '../screens/tickets/list/TicketListScreen';
 import { getTabOptions } from './tabOptions';
 import type { TabParamList } from './types';
@@ -25,6 +26,11 @@ export function BottomTabs() {
         name="Tickets"
         component={TicketListScreen}
         options={getTabOptions('tickets')}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={getTabOptions('profile')}
       />
       <Tab.Screen
         name="Help"

@@ -9,6 +9,7 @@ export type AuthStackParamList = {
 
 export type TabParamList = {
   Tickets: undefined;
+  Profile: undefined;
   Help: undefined;
 };
 

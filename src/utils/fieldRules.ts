@@ -2,6 +2,7 @@ import { i18n } from '../i18n';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_TEXT_LENGTH = 200;
 
 const EMAIL_PATTERN = /^[^\s@,;<>]+@([^\s@,;<>.]+\.)+[^\s@,;<>.]{2,}$/;
 

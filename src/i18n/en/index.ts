@@ -1,3 +1,4 @@
+export { agency } from './agency';
 export { auth } from './auth';
 export { common } from './common';
 export { documents } from './documents';
@@ -6,6 +7,7 @@ export { errors } from './errors';
 export { help } from './help';
 export { markup } from './markup';
 export { preview } from './preview';
+export { profile } from './profile';
 export { ticketDetail } from './ticketDetail';
 export { tickets } from './tickets';
 export { travel } from './travel';
