@@ -63,6 +63,24 @@ def test_new_invitation_is_pending(client, admin, invited_id):
     assert get_invitation_status(client, admin) == "pending"
 
 
+def test_invitation_whose_email_is_refused_is_undelivered(client, admin, smtp_sink):
+    smtp_sink.recipient_reply = "550 No such user"
+
+    invite_user(client, admin)
+
+    assert get_invitation_status(client, admin) == "undelivered"
+
+
+def test_undelivered_invitation_is_pending_after_a_resend(client, admin, smtp_sink):
+    smtp_sink.recipient_reply = "451 Try again later"
+    user_id = invite_user(client, admin).json()["id"]
+    smtp_sink.recipient_reply = "250 OK"
+
+    resend_invitation(client, admin, user_id)
+
+    assert get_invitation_status(client, admin) == "pending"
+
+
 def test_used_invitation_is_accepted(client, admin, code):
     set_password(client, code)
 

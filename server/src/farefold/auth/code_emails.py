@@ -1,6 +1,5 @@
-"""The emails that carry a one-time code."""
+"""The emails that carry a one-time code. A failed delivery raises MailError."""
 
-from contextlib import suppress
 from datetime import timedelta
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
@@ -62,6 +61,4 @@ async def _send_code_email(
     message.set_content(_templates.get_template("code_email.txt").render(texts, heading=heading))
     html = _templates.get_template("code_email.html").render(texts, heading=heading)
     message.add_alternative(html, subtype="html")
-    # The failure is logged, and a new code can be requested.
-    with suppress(mail.MailError):
-        await mail.send_message(config, message)
+    await mail.send_message(config, message)

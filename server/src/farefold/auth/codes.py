@@ -56,16 +56,29 @@ def attempt_code(connection: Connection, secret_key: str, user_id: str, code: st
 def consume_code(connection: Connection, secret_key: str, user_id: str, code: str) -> bool:
     """Delete a code that `attempt_code` accepted. Return False if it has been deleted since."""
     result = connection.execute(
-        delete(OneTimeCodeRow).where(
-            OneTimeCodeRow.user_id == user_id,
-            OneTimeCodeRow.code_hash == _hash_code(secret_key, user_id, code),
-        )
+        delete(OneTimeCodeRow).where(_build_code_filter(secret_key, user_id, code))
     )
     return result.rowcount > 0
 
 
+def record_delivery_failure(
+    connection: Connection, secret_key: str, user_id: str, code: str
+) -> None:
+    """Leave the code usable, because an email can arrive although its delivery timed out."""
+    connection.execute(
+        update(OneTimeCodeRow)
+        .where(_build_code_filter(secret_key, user_id, code))
+        .values(has_delivery_failed=True)
+    )
+
+
 def revoke_codes(connection: Connection, user_id: str) -> None:
     connection.execute(delete(OneTimeCodeRow).where(OneTimeCodeRow.user_id == user_id))
+
+
+def _build_code_filter(secret_key: str, user_id: str, code: str) -> ColumnElement[bool]:
+    code_hash = _hash_code(secret_key, user_id, code)
+    return (OneTimeCodeRow.user_id == user_id) & (OneTimeCodeRow.code_hash == code_hash)
 
 
 def _hash_code(secret_key: str, user_id: str, code: str) -> str:

@@ -27,6 +27,7 @@ class OneTimeCodeRow(Base):
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    has_delivery_failed: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[datetime]
 
 

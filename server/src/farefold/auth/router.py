@@ -1,5 +1,7 @@
+from contextlib import suppress
+
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, BackgroundTasks
-from fastapi.concurrency import run_in_threadpool
 
 from farefold.auth import password_changes, sign_ins
 from farefold.auth.code_emails import send_reset_email
@@ -12,8 +14,11 @@ from farefold.auth.schemas import (
     SignInRequest,
 )
 from farefold.dependencies import ConfigDependency, DatabaseDependency
+from farefold.mail import MailError
 
 router = APIRouter(tags=["auth"])
+# A reset writes after its response, when the router's write limit no longer applies to it.
+_reset_thread_limiter = CapacityLimiter(1)
 
 
 @router.post("/auth/sign-in")
@@ -48,11 +53,18 @@ async def request_reset(
     background_tasks: BackgroundTasks,
 ) -> None:
     async def issue_and_send_code() -> None:
-        code = await run_in_threadpool(
-            password_changes.issue_reset_code, database, secret_key, body.email, client_host
+        code = await to_thread.run_sync(
+            password_changes.issue_reset_code,
+            database,
+            secret_key,
+            body.email,
+            client_host,
+            limiter=_reset_thread_limiter,
         )
         if code:
-            await send_reset_email(config, body.email, code)
+            # The failure is logged, and a new code can be requested.
+            with suppress(MailError):
+                await send_reset_email(config, body.email, code)
 
     # All work follows the response, so that its duration reveals nothing about the address.
     background_tasks.add_task(issue_and_send_code)

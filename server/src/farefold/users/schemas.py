@@ -37,4 +37,6 @@ class User(Schema):
 
 class TeamMember(User):
     pcc_codes: list[str] | None
-    invitation_status: Literal["pending", "expired", "accepted"]
+    invitation_status: Literal["pending", "undelivered", "expired", "accepted"] = Field(
+        description="`undelivered`: the email with the latest code could not be sent."
+    )

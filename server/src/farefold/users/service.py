@@ -29,6 +29,7 @@ INVITATIONS_PER_AGENCY = Throttle("invitations_per_agency", 100, timedelta(hours
 @dataclass(frozen=True)
 class IssuedInvitation:
     member: TeamMember
+    agency_id: str
     code: str
     agency_name: str
     inviter_name: str
@@ -71,6 +72,14 @@ def resend_invitation(
         if not member.active:
             raise InvalidRequestError(f"user {user_id} is deactivated")
         return _issue_invitation(connection, secret_key, caller, user_id)
+
+
+def record_undelivered_invitation(
+    database: Database, secret_key: str, invitation: IssuedInvitation
+) -> None:
+    with database.write() as connection:
+        record_change(connection, invitation.agency_id, "account")
+        codes.record_delivery_failure(connection, secret_key, invitation.member.id, invitation.code)
 
 
 def update_user(
@@ -150,7 +159,7 @@ def _issue_invitation(
         .where(UserRow.id == caller.user_id)
     ).one()
     member = _get_member(connection, caller.agency_id, user_id)
-    return IssuedInvitation(member, code, agency_name, inviter_name)
+    return IssuedInvitation(member, caller.agency_id, code, agency_name, inviter_name)
 
 
 def _get_member(connection: Connection, agency_id: str, user_id: str) -> TeamMember:
@@ -178,6 +187,7 @@ def _load_members(connection: Connection, user_filter: ColumnElement[bool]) -> l
     )
     invitation_status = case(
         (UserRow.password_hash.is_not(None), "accepted"),
+        (has_usable_invitation.where(OneTimeCodeRow.has_delivery_failed), "undelivered"),
         (has_usable_invitation, "pending"),
         else_="expired",
     )
