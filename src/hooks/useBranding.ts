@@ -34,10 +34,12 @@ export function getImageQueryOptions(
 /** The signed-in user's branding under `settings`. It has no data until every image has loaded. */
 export function useBranding(
   settings: SettingsValues | undefined,
+  { ignoreSubAgency = false } = {},
 ): UseQueryResult<Branding> {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const { agency, sub_agency: subAgency } = useMe();
+  const { agency, sub_agency: ownSubAgency } = useMe();
+  const subAgency = ignoreSubAgency ? null : ownSubAgency;
   const urls = settings && listBrandingImageUrls(settings, subAgency);
 
   async function fetchDataUris(

@@ -1,5 +1,10 @@
 import { useEffect, useRef } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type {
+  FieldErrors,
+  FieldPath,
+  FieldValues,
+  UseFormReturn,
+} from 'react-hook-form';
 
 import { describeError } from '../services/api/describeError';
 import { ApiError, type ApiErrorCode } from '../services/api/errors';
@@ -11,6 +16,7 @@ import { ApiError, type ApiErrorCode } from '../services/api/errors';
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onValid: (values: Values) => Promise<unknown>,
+  onInvalid?: (errors: FieldErrors<Values>) => void,
 ): () => Promise<void> {
   const isSubmitting = useRef(false);
   return async () => {
@@ -19,7 +25,7 @@ export function useSubmit<Values extends FieldValues>(
     }
     isSubmitting.current = true;
     try {
-      await form.handleSubmit(onValid)();
+      await form.handleSubmit(onValid, onInvalid)();
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;

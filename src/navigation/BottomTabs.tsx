@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMe } from '../hooks/useMe';
+import { ControlPanelScreen } from '../screens/control-panel/ControlPanelScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TicketListScreen } from '../screens/tickets/list/TicketListScreen';
+import { type TabGuard, TabGuardContext } from './tabGuard';
 import { getTabOptions } from './tabOptions';
 import type { TabParamList } from './types';
 
@@ -14,30 +18,49 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function BottomTabs() {
   const insets = useSafeAreaInsets();
+  const isAdministrator = useMe().user.role === 'admin';
+  const guardRef = useRef<TabGuard>(null);
   return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
-      }}
-    >
-      <Tab.Screen
-        name="Tickets"
-        component={TicketListScreen}
-        options={getTabOptions('tickets')}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={getTabOptions('profile')}
-      />
-      <Tab.Screen
-        name="Help"
-        component={HelpScreen}
-        options={getTabOptions('help')}
-      />
-    </Tab.Navigator>
+    <TabGuardContext value={guardRef}>
+      <Tab.Navigator
+        screenListeners={({ navigation, route }) => ({
+          tabPress(event) {
+            if (guardRef.current && !navigation.isFocused()) {
+              event.preventDefault();
+              guardRef.current(() => navigation.jumpTo(route.name));
+            }
+          },
+        })}
+        screenOptions={{
+          headerShown: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        }}
+      >
+        <Tab.Screen
+          name="Tickets"
+          component={TicketListScreen}
+          options={getTabOptions('tickets')}
+        />
+        {isAdministrator && (
+          <Tab.Screen
+            name="ControlPanel"
+            component={ControlPanelScreen}
+            options={getTabOptions('controlPanel')}
+          />
+        )}
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={getTabOptions('profile')}
+        />
+        <Tab.Screen
+          name="Help"
+          component={HelpScreen}
+          options={getTabOptions('help')}
+        />
+      </Tab.Navigator>
+    </TabGuardContext>
   );
 }
 

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { SettingsValues, SubAgency } from '../services/api/types';
+
 export type AuthStackParamList = {
   SignIn: undefined;
   Reset: { email: string };
@@ -9,16 +11,25 @@ export type AuthStackParamList = {
 
 export type TabParamList = {
   Tickets: undefined;
+  ControlPanel: undefined;
   Profile: undefined;
   Help: undefined;
 };
 
-/** Parameters are ids: passenger data stays in the query cache, which is cleared offline. */
+/** No parameter holds passenger data: it stays in the query cache, which is cleared offline. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TicketDetail: { ticketId: string };
   Preview: { ticketId: string };
+  SamplePreview: { settings: SettingsValues; isUnsaved: boolean };
+  SubAgency: { subAgency?: SubAgency };
   Feedback: undefined;
+  ChangePassword: undefined;
+  AgencyDetails: undefined;
+  Team: undefined;
+  InviteMember: undefined;
+  TeamMember: { userId: string };
+  TicketImport: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParamList> =

@@ -19,6 +19,8 @@ export const lightColors = {
   error: '#c62835',
   onError: '#ffffff',
   errorContainer: '#fdecee',
+  /** A printed page, which is white in both themes. */
+  paper: '#ffffff',
   backdrop: 'rgba(15, 20, 28, 0.5)',
 };
 
@@ -43,5 +45,6 @@ export const darkColors: Colors = {
   error: '#ff8a8a',
   onError: '#3a1a1a',
   errorContainer: '#3a1a1a',
+  paper: '#ffffff',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };

@@ -29,3 +29,13 @@ export function validateNewPassword(text: string): true | string {
 export function requireText(message: string): (text: string) => true | string {
   return text => text.trim() !== '' || message;
 }
+
+/** Replaces the pasted tabs, line breaks and control characters that the server refuses in a line. */
+export function normalizeLine(text: string): string {
+  return text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
+}
+
+export function normalizeParagraph(text: string): string {
+  const lines = text.split(/\r\n?|[\n\u2028\u2029]/);
+  return lines.map(normalizeLine).join('\n').trim();
+}

@@ -36,6 +36,10 @@ export function formatMarkup(value: string, unit: MarkupUnit): string {
     : formatMoney(value, unit.currency);
 }
 
+export function getMaxMarkup(unit: MarkupUnit): number {
+  return unit.type === 'percent' ? MAX_MARKUP_PERCENT : MAX_MARKUP_AMOUNT;
+}
+
 /** Accepts empty `text`, whose meaning the form decides. */
 export function validateMarkup(text: string, unit: MarkupUnit): true | string {
   if (text.trim() === '') {
@@ -48,8 +52,7 @@ export function validateMarkup(text: string, unit: MarkupUnit): true | string {
   if (countDecimals(value) > MAX_MARKUP_DECIMAL_COUNT) {
     return i18n.t('markup.tooManyDecimals');
   }
-  const maximum =
-    unit.type === 'percent' ? MAX_MARKUP_PERCENT : MAX_MARKUP_AMOUNT;
+  const maximum = getMaxMarkup(unit);
   return (
     Number(value) <= maximum ||
     i18n.t('markup.tooLarge', { maximum: formatMarkup(String(maximum), unit) })

@@ -101,7 +101,7 @@ export function formatStops({ stop_count }: Segment): string | null {
 
 /** Returns "Economy (S)", "Economy" or "Class S". A missing part is replaced by the other. */
 export function formatTravelClass(
-  { cabin, rbd }: Segment,
+  { cabin, rbd }: Pick<Segment, 'cabin' | 'rbd'>,
   classDisplay: ClassDisplay = 'both',
 ): string | null {
   if (!cabin || (rbd && classDisplay === 'rbd')) {

@@ -1,13 +1,16 @@
 export { agency } from './agency';
 export { auth } from './auth';
 export { common } from './common';
+export { controlPanel } from './controlPanel';
 export { documents } from './documents';
 export { email } from './email';
 export { errors } from './errors';
 export { help } from './help';
+export { imports } from './imports';
 export { markup } from './markup';
 export { preview } from './preview';
 export { profile } from './profile';
+export { team } from './team';
 export { ticketDetail } from './ticketDetail';
 export { tickets } from './tickets';
 export { travel } from './travel';

@@ -28,6 +28,14 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Tells whether the server's validation refused the body field at `path`, such as `texts.email`. */
+export function isFieldRejected(error: unknown, path: string): boolean {
+  return (
+    hasErrorCode(error, 'invalid_request') &&
+    error.message.includes(`body.${path}`)
+  );
+}
+
 export function convertAxiosError(
   error: AxiosError<Partial<ErrorResponse> | null>,
 ): ApiError {

@@ -1,3 +1,4 @@
+import type { TemporaryFile } from '../device';
 import type { ApiClient } from './client';
 import type { UploadedImage } from './types';
 
@@ -7,4 +8,14 @@ export async function fetchImage(
   url: string,
 ): Promise<UploadedImage> {
   return (await client.get<UploadedImage>(url)).data;
+}
+
+export async function uploadImage(
+  client: ApiClient,
+  file: TemporaryFile,
+): Promise<UploadedImage> {
+  const body = new FormData();
+  file.appendToFormData(body, 'file');
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await client.post<UploadedImage>('/uploads', body, { headers })).data;
 }

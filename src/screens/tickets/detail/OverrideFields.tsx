@@ -2,7 +2,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, SwitchRow, Text, TextField } from '../../../components';
+import { MarkupField, Notice, SwitchRow, TextField } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import type {
   Passenger,
@@ -10,8 +10,6 @@ import type {
   Ticket,
 } from '../../../services/api/types';
 import { spacing } from '../../../theme';
-import { validateMarkup } from '../../../utils/markupRules';
-import { getCurrencySymbol } from '../../../utils/money';
 import { describeSharedFare, formatFeeHint } from './overrideHints';
 
 const MAX_NOTE_LENGTH = 200;
@@ -47,10 +45,6 @@ export function OverrideFields({
   const sharedFareNote =
     ticket && passenger && describeSharedFare(ticket, passenger);
   const unit = fare && { type: settings.markup_type, currency: fare.currency };
-  const unitSymbol =
-    settings.markup_type === 'percent'
-      ? '%'
-      : fare && getCurrencySymbol(fare.currency);
 
   return (
     <>
@@ -64,20 +58,12 @@ export function OverrideFields({
           onValueChange={isFareHidden.onChange}
         />
       </View>
-      <TextField
+      <MarkupField
         control={control}
         name="fee"
         label={t('ticketDetail.override.fee')}
         hint={fare && formatFeeHint(typedFee, fare, settings, agency.currency)}
-        inputMode="decimal"
-        leading={
-          unitSymbol && (
-            <Text variant="title" color="secondaryText">
-              {unitSymbol}
-            </Text>
-          )
-        }
-        rules={{ validate: text => !unit || validateMarkup(text, unit) }}
+        unit={unit}
       />
       <TextField
         control={control}

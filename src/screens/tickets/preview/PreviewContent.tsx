@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -9,35 +9,14 @@ import {
   ErrorState,
   OfflineState,
 } from '../../../components';
-import {
-  buildPreviewHtml,
-  type DocumentSelection,
-  type DocumentSource,
-} from '../../../documents';
+import type { DocumentSelection } from '../../../documents';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { hasErrorCode } from '../../../services/api/errors';
-import { useDeviceServices } from '../../../services/device';
-import { useAppTheme } from '../../../theme';
 import { describeInactiveBooking } from '../inactiveBookings';
 import { TicketNotFound } from '../TicketNotFound';
+import { DocumentView } from './DocumentView';
 import { PageSkeleton } from './PageSkeleton';
 import type { DocumentSourceState } from './useDocumentSource';
-
-interface DocumentViewProps {
-  source: DocumentSource;
-  selection: DocumentSelection;
-}
-
-function DocumentView({ source, selection }: DocumentViewProps) {
-  const { t } = useTranslation();
-  const { HtmlView } = useDeviceServices();
-  const { isDark } = useAppTheme();
-  const html = useMemo(
-    () => buildPreviewHtml(source, selection, isDark ? 'dark' : 'light'),
-    [source, selection, isDark],
-  );
-  return <HtmlView html={html} accessibilityLabel={t('preview.document')} />;
-}
 
 interface PreviewContentProps extends DocumentSourceState {
   selection: DocumentSelection;

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Screen, SegmentedControl } from '../../../components';
-import { buildDocuments, DOCUMENT_FORMATS } from '../../../documents';
+import { Button, Notice, Screen } from '../../../components';
+import { buildDocuments } from '../../../documents';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useSendEmail } from '../../../hooks/useEmails';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -11,6 +11,7 @@ import type { DocumentFormat } from '../../../services/api/types';
 import { spacing, useAppTheme } from '../../../theme';
 import { listIssuedPassengers } from '../../../utils/passengerFlights';
 import { EmailSheet } from '../email/EmailSheet';
+import { FormatControl } from './FormatControl';
 import { PassengerPicker } from './PassengerPicker';
 import { PreviewContent } from './PreviewContent';
 import { listPreviewNotes } from './previewNotes';
@@ -75,12 +76,7 @@ export function PreviewScreen({ route }: RootScreenProps<'Preview'>) {
   return (
     <Screen title={t('preview.title')} scrollable={false} footer={actions}>
       <View style={[styles.controls, { backgroundColor: colors.surface }]}>
-        <SegmentedControl
-          label={t('preview.format')}
-          options={DOCUMENT_FORMATS.map(value => ({
-            value,
-            label: t(`documents.formats.${value}`),
-          }))}
+        <FormatControl
           value={format}
           disabled={!isOnline}
           onChange={setFormat}
