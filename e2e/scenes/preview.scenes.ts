@@ -115,7 +115,7 @@ test('email to each passenger', async ({ page, signIn, mailbox, capture }) => {
 
   await mailbox.setRejecting(true);
   await getButton(page, 'Send 3 emails').click();
-  await expect(page.getByText('The mail server refused')).toHaveCount(3, {
+  await expect(page.getByRole('button', { name: 'Retry for' })).toHaveCount(3, {
     timeout: 45_000,
   });
   await mailbox.setRejecting(false);

@@ -1,7 +1,6 @@
 import {
   skipToken,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -13,6 +12,7 @@ import {
   searchTickets,
 } from '../services/api/tickets';
 import type { Ticket, TicketSummary } from '../services/api/types';
+import { useInvalidation } from './useInvalidation';
 import { useApiClient } from './useSession';
 
 /** Loads nothing while `pcc` is null. */
@@ -50,6 +50,5 @@ export function useTicket(ticketId: string): UseQueryResult<Ticket> {
 
 /** Returns the function that reloads every list, booking and email history on screen. */
 export function useTicketInvalidation(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.tickets });
+  return useInvalidation(queryKeys.tickets);
 }

@@ -8,7 +8,7 @@ export const email = {
   recipientPlaceholder: 'name@mail.example',
   passenger: 'Passenger {{position}}',
   message: 'Message (optional)',
-  messagePlaceholder: 'Have a good trip!',
+  messagePlaceholder: 'Add a few words for the traveller',
   send_one: 'Send',
   send_other: 'Send {{count}} emails',
   reload: 'Reload the booking',
@@ -17,13 +17,15 @@ export const email = {
   sent: {
     title_one: 'Email sent',
     title_other: '{{count}} emails sent',
-    message: 'On the way to {{recipients}}.',
+    message: 'To {{recipients}}',
   },
   failedTitle: "The email wasn't sent",
   unconfirmedTitle: "The email wasn't confirmed",
   unconfirmed:
     "Farefold's server didn't answer. Retry is safe: this email won't be sent twice.",
   failedAfterClosing: "An email wasn't confirmed. Check the booking's history.",
+  tooLarge:
+    'These PDFs are too large for one email. Choose fewer passengers, or All in one.',
   failures: {
     recipient_refused: 'The mail server refused this address. Check it.',
     message_refused: 'The mail server refused the message.',

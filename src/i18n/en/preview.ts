@@ -7,7 +7,6 @@ export const preview = {
   email: 'Email',
   loadFailed: "The preview didn't load",
   pdfFailed: "The PDF couldn't be created. Try again.",
-  shareFailed: "The share sheet didn't open. Try again.",
   ticketChanged:
     'A ticket here has just stopped being valid, so nothing was shared.',
   noneSelected: {

@@ -1,7 +1,6 @@
 export const ticketDetail = {
   title: 'Booking',
   untitled: 'Booking {{pnr}}',
-  issued: 'Issued {{time}}',
   shareText: 'Share as text',
   shareFailed: "The share sheet didn't open. Try again.",
   generate: 'Generate',

@@ -22,13 +22,13 @@ export const tickets = {
       exchanged: 'Partly exchanged',
     },
   },
+  issued: 'Issued {{time}}',
   noFlights: 'No flight details',
   spoken: {
     others_one: 'and {{count}} other',
     others_other: 'and {{count}} others',
     to: ' to ',
     then: ', then ',
-    issued: 'issued {{time}}',
   },
   notEmailed: 'Not emailed',
   pcc: {
@@ -61,7 +61,7 @@ export const tickets = {
   },
   emptyDay: {
     title: 'No tickets issued on this date for this PCC.',
-    today: 'New tickets appear here as soon as they are issued.',
+    today: 'New tickets appear here within seconds.',
     earlier: 'Try another date, or search by PNR, ticket number or name.',
     chooseDate: 'Choose another date',
   },

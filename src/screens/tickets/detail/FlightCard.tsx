@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Badge, Card, Divider, Text } from '../../../components';
 import type { Segment, Ticket } from '../../../services/api/types';
+import { listIssuedPassengers } from '../../../utils/passengerFlights';
 import {
   describeSegmentStatus,
   formatFlightNumber,
@@ -20,6 +21,8 @@ interface FlightCardProps {
 export function FlightCard({ ticket, segment }: FlightCardProps) {
   const { t } = useTranslation();
   const facts = summarizeSegment(ticket, segment);
+  // A flight's status at ticketing says nothing once every ticket is void or replaced.
+  const status = listIssuedPassengers(ticket).length > 0 && segment.status;
   const remarks = [
     segment.airline_pnr &&
       t('ticketDetail.flights.airlineReference', { pnr: segment.airline_pnr }),
@@ -36,9 +39,7 @@ export function FlightCard({ ticket, segment }: FlightCardProps) {
               {segment.carrier_name && `${segment.carrier_name} `}
               <Text color="secondaryText">{formatFlightNumber(segment)}</Text>
             </Text>
-            {segment.status && (
-              <Badge {...describeSegmentStatus(segment.status)} />
-            )}
+            {status && <Badge {...describeSegmentStatus(status)} />}
           </View>
           {remarks.length > 0 && (
             <Text variant="caption" color="secondaryText">

@@ -14,6 +14,11 @@ import {
 import { spellOut } from '../../../utils/spokenText';
 import { formatStops, formatTerminal } from '../../../utils/travelLabels';
 
+/** Shortens "Indira Gandhi International Airport" to "Indira Gandhi Intl". */
+function shortenAirportName(name: string): string {
+  return name.replace(/\bInternational( Airport)?\b/, 'Intl');
+}
+
 interface EndpointProps {
   side: 'from' | 'to';
   segment: Segment;
@@ -28,17 +33,22 @@ function Endpoint({ side, segment }: EndpointProps) {
   const localTime = isArrival ? segment.arr : segment.dep;
   const time = localTime && formatFlightTime(localTime);
   const dayMarker = isArrival && formatDayMarker(segment);
+  const date = localTime
+    ? formatShortFlightDate(localTime)
+    : t('travel.openDate');
+  const airportName = segment[`${side}_name`];
+  const location = [city, terminal && formatTerminal(terminal)].filter(Boolean);
   const details = [
-    localTime ? formatShortFlightDate(localTime) : t('travel.openDate'),
-    segment[`${side}_name`],
-    terminal && formatTerminal(terminal),
-  ].filter(detail => detail !== null);
+    location.join(' · '),
+    airportName && shortenAirportName(airportName),
+  ];
   const description = [
     t(`ticketDetail.flights.${isArrival ? 'arrives' : 'departs'}`),
-    city,
     spellOut(code),
     time,
-    ...details,
+    date,
+    ...location,
+    airportName,
   ];
   const alignment = isArrival && styles.arrivalText;
   return (
@@ -64,9 +74,10 @@ function Endpoint({ side, segment }: EndpointProps) {
           )}
         </Text>
       )}
-      {details.map(detail => (
+      <Text style={[styles.detail, alignment]}>{date}</Text>
+      {details.filter(Boolean).map((detail, index) => (
         <Text
-          key={detail}
+          key={index}
           color="secondaryText"
           style={[styles.detail, alignment]}
         >

@@ -43,19 +43,24 @@ function PassengerRow({
   // The override of a void ticket still applies to a shared fare, so it stays editable.
   const isEditable = isIssued || passenger.override !== null;
 
+  const badgeList = badges.length > 0 && (
+    <View
+      style={[
+        styles.badges,
+        isEditable ? styles.badgesBelow : styles.badgesBeside,
+      ]}
+    >
+      {badges.map(badge => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </View>
+  );
   const row = (
     <Row
       title={name}
       subtitle={`${type} · ${formatTicketNumber(ticketNumber)}`}
       leading={<Avatar name={name} tone={isIssued ? 'primary' : 'neutral'} />}
-      trailing={
-        isEditable && (
-          <Icon
-            name="tune-variant"
-            color={passenger.override ? 'primary' : 'secondaryText'}
-          />
-        )
-      }
+      trailing={isEditable ? <Icon name="tune-variant" /> : badgeList}
       accessibilityLabel={t('ticketDetail.passenger.options', { description })}
       onPress={isEditable ? () => onEdit(ticketNumber) : undefined}
     >
@@ -64,13 +69,7 @@ function PassengerRow({
           {note}
         </Text>
       ))}
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      )}
+      {isEditable && badgeList}
     </Row>
   );
   return isEditable ? (
@@ -98,5 +97,7 @@ export function PassengerList(props: PassengerListProps) {
 
 const styles = StyleSheet.create({
   note: { fontSize: 13, lineHeight: 18 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  badges: { gap: 6 },
+  badgesBelow: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6 },
+  badgesBeside: { alignItems: 'flex-end' },
 });

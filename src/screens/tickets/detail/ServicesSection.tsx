@@ -59,7 +59,8 @@ function listGroups(ticket: Ticket): ServiceGroup[] {
 export function ServicesSection({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const groups = listGroups(ticket);
-  if (groups.length === 0) {
+  // With one passenger, the flight cards already say all of it.
+  if (groups.length === 0 || ticket.passengers.length === 1) {
     return null;
   }
   return (

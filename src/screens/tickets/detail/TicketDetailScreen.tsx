@@ -47,7 +47,7 @@ function BookingHeading({ ticket }: { ticket: Ticket }) {
     : formatAgencyDate(ticket.issue_date, today);
   const subtitleParts = [
     formatTripType(segments),
-    t('ticketDetail.issued', { time }),
+    t('tickets.issued', { time }),
     ticket.pcc,
   ];
   return (

@@ -21,14 +21,22 @@ function listDistinctValues(values: (string | null)[]): string[] {
 /** Sums up the class, baggage, seats and meals of everyone who flies `segment`. */
 export function summarizeSegment(ticket: Ticket, segment: Segment): Facts {
   const flights = listShownPassengers(ticket)
-    .flatMap(passenger => listPassengerFlights(ticket, passenger))
+    .flatMap(passenger =>
+      listPassengerFlights(ticket, passenger).map(flight => ({
+        ...flight,
+        isInfant: passenger.type === 'INF',
+      })),
+    )
     .filter(flight => flight.segment === segment);
   const services = [...flights, getBookingSeatAndMeal(ticket, segment)];
+  // An infant's smaller allowance is in the section of each passenger's services.
+  const seatedFlights = flights.filter(flight => !flight.isInfant);
+  const baggageFlights = seatedFlights.length > 0 ? seatedFlights : flights;
   const meals = services.flatMap(({ meal }) => meal ?? []);
   return {
     class: formatTravelClass(segment),
     baggage: listDistinctValues(
-      flights.map(({ baggage }) => baggage && formatBaggage(baggage)),
+      baggageFlights.map(({ baggage }) => baggage && formatBaggage(baggage)),
     ).join(' / '),
     seat: listDistinctValues(services.map(({ seat }) => seat)).join(', '),
     meal:

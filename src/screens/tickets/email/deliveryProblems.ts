@@ -50,5 +50,8 @@ export function describeSubmissionError(error: unknown): DeliveryProblem {
       tone: 'error',
     };
   }
+  if (hasErrorCode(error, 'too_large')) {
+    return describeFailure(i18n.t('email.tooLarge'));
+  }
   return describeFailure(describeError(error));
 }

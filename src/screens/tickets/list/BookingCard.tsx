@@ -31,7 +31,7 @@ export function BookingCard({ row, onPress }: BookingCardProps) {
       t('tickets.spoken.others', { count: otherPassengerCount }),
     row.spokenRoute,
     row.footnote,
-    row.issued && t('tickets.spoken.issued', { time: row.issued }),
+    row.spokenIssued,
   ];
   return (
     <Card

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PageHeading, Screen } from '../../../components';
+import { Button, EmptyState, PageHeading, Screen } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 
 export function NoPccScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { role } = useMe().user;
   return (
     <Screen>
@@ -15,7 +17,14 @@ export function NoPccScreen() {
       <EmptyState
         icon="office-building-plus-outline"
         {...t(`tickets.noPcc.${role}`, { returnObjects: true })}
-      />
+      >
+        {role === 'admin' && (
+          <Button
+            label={t('tickets.noPcc.openProfile')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
+          />
+        )}
+      </EmptyState>
     </Screen>
   );
 }

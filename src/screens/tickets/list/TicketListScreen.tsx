@@ -20,6 +20,7 @@ import { NoPccScreen } from './NoPccScreen';
 import { SearchControls } from './SearchControls';
 import { SearchState } from './SearchState';
 import { formatDaySubtitle, formatSearchSubtitle } from './subtitles';
+import { useBackButton } from './useBackButton';
 import { useDayList } from './useDayList';
 import { useNewTickets } from './useNewTickets';
 import { useSearch } from './useSearch';
@@ -36,6 +37,7 @@ export function TicketListScreen() {
   const search = useSearch(openTicket);
   const [openSheet, setOpenSheet] = useState<'pccs' | 'calendar' | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useBackButton(search.isActive, search.cancel);
 
   function openTicket(ticketId: string) {
     newTickets.markAsSeen(ticketId);

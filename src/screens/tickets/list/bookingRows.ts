@@ -14,6 +14,7 @@ export interface BookingRow {
   pnr: string;
   badges: BadgeContent[];
   issued: string | null;
+  spokenIssued: string | null;
   names: string;
   otherPassengerCount: number;
   route: string | null;
@@ -40,6 +41,8 @@ export function buildDayRow(
   isNew: boolean,
 ): BookingRow {
   const { route, inactive_status: status, email_status: emailStatus } = summary;
+  const time =
+    summary.issued_at_local && formatAgencyTime(summary.issued_at_local);
   const newBadge: BadgeContent = {
     label: i18n.t('tickets.badges.new'),
     tone: 'success',
@@ -51,8 +54,8 @@ export function buildDayRow(
       status && getStatusBadge(status, summary.issued_ticket_count > 0),
       emailStatus && getEmailBadge(emailStatus),
     ].filter(badge => badge !== null),
-    issued:
-      summary.issued_at_local && formatAgencyTime(summary.issued_at_local),
+    issued: time,
+    spokenIssued: time && i18n.t('tickets.issued', { time }),
     names: formatPassengerName(summary.lead_passenger),
     otherPassengerCount: summary.passenger_count - 1,
     route: route ? formatRoute(route) : null,
@@ -69,13 +72,17 @@ export function buildMatchRow(ticket: Ticket, today: string): BookingRow {
     .filter(status => status !== 'issued')
     .at(-1);
   const hasIssuedTicket = listIssuedPassengers(ticket).length > 0;
+  const issued = i18n.t('tickets.issued', {
+    time: formatAgencyDate(ticket.issue_date, today),
+  });
   const route = formatTripTitle(listShownSegments(ticket));
   return {
     pnr: ticket.pnr,
     badges: inactiveStatus
       ? [getStatusBadge(inactiveStatus, hasIssuedTicket)]
       : [],
-    issued: formatAgencyDate(ticket.issue_date, today),
+    issued,
+    spokenIssued: issued,
     names: formatList([...new Set(names)]),
     otherPassengerCount: 0,
     route,

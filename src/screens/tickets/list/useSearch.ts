@@ -88,7 +88,7 @@ export function useSearch(onSingleMatch: (ticketId: string) => void): Search {
   function cancel() {
     Keyboard.dismiss();
     setText('');
-    setIsSubmitted(false);
+    changeMode('pnr');
     setIsActive(false);
   }
 

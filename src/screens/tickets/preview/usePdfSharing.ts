@@ -24,7 +24,7 @@ export function describeSharingError(error: Error): string {
   }
   return error instanceof ApiError
     ? describeError(error)
-    : i18n.t('preview.shareFailed');
+    : i18n.t('ticketDetail.shareFailed');
 }
 
 /** Prints documents of the booking `ticketId`, and opens the share sheet with their PDFs. */
