@@ -57,13 +57,12 @@ export const profile = {
   },
   password: {
     title: 'Change password',
-    rowSubtitle: 'Also signs out your other phones',
     heading: 'Choose a new password',
     subtitle: "You'll be signed out on your other phones.",
     current: 'Current password',
     currentRequired: 'Enter your current password.',
     new: 'New password',
-    unchanged: 'Choose a password that differs from your current one.',
+    submit: 'Save password',
     changed: 'Your password was changed.',
   },
 } as const;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Text } from '../../components';
 import type { User } from '../../services/api/types';
+import { BadgeLine } from './BadgeLine';
 
 interface IdentityProps {
   user: User;
@@ -23,7 +24,7 @@ export function Identity({ user, children }: IdentityProps) {
         <Text selectable color="secondaryText">
           {user.email}
         </Text>
-        <View style={styles.badges}>{children}</View>
+        <BadgeLine>{children}</BadgeLine>
       </View>
     </View>
   );
@@ -32,5 +33,4 @@ export function Identity({ user, children }: IdentityProps) {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

@@ -15,13 +15,18 @@ import type { PccCreate } from '../../../services/api/types';
 import { MAX_TEXT_LENGTH } from '../../../utils/fieldRules';
 import { normalizeIdentifier, validatePccCode } from '../identifierRules';
 
-export function AddPccSheet({ onClose }: { onClose: () => void }) {
+interface AddPccSheetProps {
+  initialCode?: string;
+  onClose: () => void;
+}
+
+export function AddPccSheet({ initialCode = '', onClose }: AddPccSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const addPcc = useAddPcc();
   const form = useForm<Required<PccCreate>>({
-    defaultValues: { code: '', label: '' },
+    defaultValues: { code: initialCode, label: '' },
   });
   const formError = useServerErrors(form, addPcc.error, {
     duplicate_pcc: 'code',

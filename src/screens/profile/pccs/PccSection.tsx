@@ -46,7 +46,7 @@ export function PccSection() {
           <Chip
             icon="plus"
             label={t('profile.pccs.addShort')}
-            accessibilityLabel={t('profile.pccs.add')}
+            accessibilityLabel={t('profile.pccs.addTitle')}
             disabled={!isOnline}
             onPress={() => setIsAdding(true)}
           />

@@ -1,0 +1,93 @@
+export const imports = {
+  title: 'Ticket import',
+  rowSubtitle: 'Connect Amadeus, Galileo or Sabre',
+  loadFailed: "Your imports didn't load",
+  unlisted: {
+    title_one: '1 booking arrived for {{code}}',
+    title_other: '{{count}} bookings arrived for {{code}}',
+    message: "Nobody sees this PCC's tickets until you add it.",
+    add: 'Add {{code}}',
+  },
+  keys: {
+    title: 'Import keys',
+    subtitle: 'One for each PC that sends tickets',
+    emptyTitle: 'No keys yet',
+    emptySubtitle: 'Create one for the PC that receives your GDS files.',
+    suffix: 'Ends in {{suffix}}',
+    lastUsed: 'Used {{time}}',
+    neverUsed: 'Not used yet',
+    createShort: 'New',
+    createTitle: 'New import key',
+    createSubtitle: "A key can only import. It can't read tickets.",
+    label: 'Key name',
+    labelPlaceholder: 'Back-office PC',
+    labelRequired: 'Name the key, so that you recognise it later.',
+    create: 'Create key',
+    createdTitle: 'Your key is ready',
+    shownOnce:
+      "It's shown only this once. Share or copy it now, and keep it like a password.",
+    share: 'Share key',
+    closeTitle: 'Have you saved the key?',
+    closeMessage: "It can't be shown again.",
+    closeConfirm: "I've saved it",
+    closeCancel: 'Show the key',
+    revoke: 'Revoke',
+    revokeLabel: 'Revoke {{label}}',
+    revokeTitle: 'Revoke {{label}}?',
+    revokeMessage:
+      'The PC that uses this key stops sending tickets at once. Imported tickets stay.',
+    revoked: 'The key was revoked.',
+  },
+  recent: {
+    title: 'Recent imports',
+    emptyTitle: 'Nothing has arrived yet',
+    emptySubtitle: 'Each file appears here seconds after you issue a ticket.',
+    issued_one: '1 ticket imported',
+    issued_other: '{{count}} tickets imported',
+    voided_one: '1 ticket voided',
+    voided_other: '{{count}} tickets voided',
+    refunded_one: '1 ticket refunded',
+    refunded_other: '{{count}} tickets refunded',
+    reinstated_one: '1 ticket reinstated',
+    reinstated_other: '{{count}} tickets reinstated',
+    bookingCount: '{{count}} bookings',
+    outcomes: {
+      duplicate: 'Already imported',
+      skipped: 'No air ticket in this file',
+      refused: "File couldn't be read",
+    },
+    formats: { air: 'Amadeus', mir: 'Galileo', iur: 'Sabre', json: 'JSON' },
+    refusalMessage:
+      'Nothing in it was imported. Have your GDS send it again. If that fails too, pass the reason below to support.',
+    shareReason: 'Share the reason',
+  },
+  mirTimeZone: {
+    title: 'Galileo issue times',
+    label: 'Times in Galileo files',
+    utc: 'UTC',
+    local: 'Local time',
+    hint: 'Choose Local time if your Galileo help desk has turned on LOCAL TIMESTAMP. It applies to files that arrive from now on.',
+    saved: 'Galileo issue times saved.',
+  },
+  steps: {
+    title: 'How to connect',
+    requestFiles: {
+      title: 'Turn on back-office files',
+      message:
+        'Ask your GDS help desk to deliver AIR (Amadeus), MIR (Galileo) or IUR (Sabre) files to a folder on one PC.',
+    },
+    createKey: {
+      title: 'Create an import key',
+      message: 'Share it with whoever looks after that PC.',
+    },
+    runUploader: {
+      title: 'Start the uploader on that PC',
+      message:
+        'Farefold support sends you the uploader. Give it the folder, the key and this address: {{serverUrl}}',
+    },
+    issueTicket: {
+      title: 'Issue a ticket',
+      message: 'It appears in Tickets within seconds.',
+    },
+  },
+} as const;

@@ -1,0 +1,82 @@
+export const team = {
+  title: 'Team',
+  rowSubtitle: 'Invite people and set their access',
+  loadFailed: "Your team didn't load",
+  groups: {
+    invited: 'Invited',
+    active: 'Members',
+    deactivated: 'Deactivated',
+  },
+  alone: {
+    title: "It's just you so far",
+    message: 'Invite your agents, and each gets a sign-in of their own.',
+  },
+  you: 'You',
+  pccCount_zero: 'No PCCs',
+  pccCount_one: '1 PCC',
+  pccCount_other: '{{count}} PCCs',
+  statuses: {
+    pending: 'Not joined yet',
+    expired: 'Invitation expired',
+    deactivated: 'Deactivated',
+  },
+  invite: {
+    title: 'Invite someone',
+    heading: 'Who is joining?',
+    subtitle: 'We email them a code that lasts 7 days.',
+    email: 'Email',
+    submit: 'Send invitation',
+    sent: 'Invitation sent to {{email}}.',
+  },
+  member: {
+    title: 'Team member',
+    saved: 'Changes to {{name}} saved.',
+  },
+  fields: {
+    name: 'Name',
+    nameRequired: 'Enter their name.',
+    role: 'Role',
+    roleHints: {
+      agent: 'Finds, previews and sends tickets',
+      admin: 'Also manages the Control Panel, PCCs and team',
+    },
+    noSubAgency: 'None',
+    subAgencyHint: 'Its name and logo replace yours on their tickets',
+    noSubAgenciesHint: 'You can add sub-agencies in the Control Panel',
+    pccAccess: 'PCC access',
+    pccAccessSubtitle: 'Which offices they see tickets from',
+    allPccs: 'All PCCs',
+    allPccsHints: {
+      agent: 'Also those you add later',
+      admin: 'Administrators see every PCC',
+    },
+    pccsRequired: 'Choose at least one PCC.',
+    defaultPccHint: 'Tickets opens on this PCC',
+  },
+  invitation: {
+    pending:
+      "They haven't joined yet. The code lasts 7 days from when it was sent.",
+    expired: 'Their code no longer works. Send a new one.',
+    resend: 'Send invitation again',
+  },
+  deactivation: {
+    action: 'Deactivate account',
+    other: {
+      title: 'Deactivate {{name}}?',
+      message:
+        "They're signed out at once and can't sign in until you reactivate them.",
+    },
+    self: {
+      title: 'Deactivate your own account?',
+      message:
+        "You're signed out at once, and only another administrator can let you back in.",
+    },
+    confirm: 'Deactivate',
+    done: '{{name}} was deactivated.',
+  },
+  reactivation: {
+    notice: "They can't sign in until you reactivate them.",
+    action: 'Reactivate',
+    done: '{{name}} was reactivated.',
+  },
+} as const;
