@@ -11,12 +11,15 @@ const CONTENT_SECURITY_POLICY = trustHtml(
   "default-src 'none'; style-src 'unsafe-inline'; img-src data:",
 );
 
-// Banners and the DGCA notices fit beside a round trip on one page when the sheet is set smaller.
+// With banners, notices or a timeline, a round trip fits on one page only when it is set smaller.
 const DENSE_SCALE = 0.9;
+const DENSE_FORMATS: DocumentFormat[] = ['itinerary', 'dgca'];
 
 function selectScale({ images }: Branding, format: DocumentFormat): number {
   const isDense =
-    format === 'dgca' || images.headerBanner || images.footerBanner;
+    DENSE_FORMATS.includes(format) ||
+    images.headerBanner ||
+    images.footerBanner;
   return isDense ? DENSE_SCALE : 1;
 }
 

@@ -23,7 +23,7 @@ section { margin-top: 1.4rem; }
 .facts dd { font-weight: 500; }
 .conditions > div + div { margin-top: 0.7rem; }
 
-.banner { display: block; max-width: 100%; max-height: 8rem; margin: 0 auto; border-radius: 0.5rem; }
+.banner { display: block; max-width: 100%; max-height: 8.4rem; margin: 0 auto; border-radius: 0.5rem; }
 header .banner { margin-bottom: 1.2rem; }
 .letterhead {
   display: flex; align-items: center; gap: 1.2rem; padding-bottom: 1.2rem;
