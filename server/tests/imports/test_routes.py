@@ -53,7 +53,7 @@ def test_repeated_file_is_a_duplicate(post_file):
 
 
 def test_record_without_an_air_ticket_is_skipped(post_file):
-    result = post_file(get_record_path("air/itinerary_only").read_bytes()).json()
+    result = post_file(get_record_path("itinerary_only.air").read_bytes()).json()
 
     assert (result["outcome"], result["detail"]) == ("skipped", "itinerary only")
 
