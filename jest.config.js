@@ -20,9 +20,8 @@ module.exports = {
   },
   transform: {
     '\\.mjs$': 'babel-jest',
-    '\\.ttf$': require.resolve(
-      '@react-native/jest-preset/jest/assetFileTransformer.js',
-    ),
+    '\\.ttf$':
+      require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -138,3 +138,16 @@ test('deactivation returns an open app to Sign in', async ({
   await expect(page.getByText('You were signed out')).toBeVisible();
   await expect.poll(() => device.readStorage()).toEqual([]);
 });
+
+test('an address that only the server refuses is marked at its field', async ({
+  page,
+}) => {
+  await page.goto('/');
+
+  await submitSignIn(page, {
+    ...LOGINS.agent,
+    email: 'arjun..mehta@sahyadri.example',
+  });
+
+  await expect(page.getByRole('alert')).toContainText('Enter an address like');
+});

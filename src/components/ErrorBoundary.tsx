@@ -10,7 +10,7 @@ function CrashPage({ onRestart }: { onRestart: () => void }) {
   return (
     <StandalonePage>
       <EmptyState
-        icon="airplane-alert"
+        icon="wrench-outline"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
       >

@@ -68,7 +68,7 @@ export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
   const isNetworkError = hasErrorCode(error, 'unreachable', 'timeout');
   return (
     <EmptyState
-      icon={isNetworkError ? 'server-network-off' : 'alert-circle-outline'}
+      icon={isNetworkError ? 'cloud-alert-outline' : 'alert-circle-outline'}
       tone="error"
       title={title ?? t('common.loadFailed')}
       message={describeError(error)}

@@ -36,7 +36,8 @@ export const auth = {
     invitation: {
       title: 'Join your agency',
       heading: 'Welcome to Farefold',
-      message: 'Enter the code from your invitation and choose a password.',
+      message:
+        'Enter the code from your invitation email, then choose your password.',
       submit: 'Join and sign in',
       done: 'Your password is set. Welcome to Farefold.',
     },
@@ -46,6 +47,6 @@ export const auth = {
     password: 'New password',
     requestNewCode: 'Get a new code',
     invitationExpiry:
-      'An invitation lasts 7 days. Your administrator can send it again.',
+      'Code expired? Ask your administrator to send the invitation again.',
   },
 } as const;

@@ -1,6 +1,6 @@
 export const help = {
   title: 'Help',
-  subtitle: 'Answers to common questions',
+  subtitle: 'Answers and support',
   search: 'Search questions',
   topics: {
     all: 'All',

@@ -5,7 +5,7 @@ import { Button, EmailField, ErrorNotice, Screen } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRequestReset } from '../../hooks/useAuth';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useRejectedEmail, useSubmit } from '../../hooks/useSubmit';
 import type { AuthScreenProps } from '../../navigation/types';
 import { validateEmail } from '../../utils/fieldRules';
 import { AuthActions, AuthCard, AuthIntro } from './AuthLayout';
@@ -18,6 +18,7 @@ export function ResetScreen({ navigation, route }: AuthScreenProps<'Reset'>) {
   const submit = useSubmit(form, ({ email }) =>
     resetRequest.mutateAsync({ email: email.trim() }),
   );
+  const formError = useRejectedEmail(form, resetRequest.error, 'email');
   const confirmation = resetRequest.isSuccess
     ? t('auth.reset.sentMessage', { email: resetRequest.variables.email })
     : undefined;
@@ -70,7 +71,7 @@ export function ResetScreen({ navigation, route }: AuthScreenProps<'Reset'>) {
           returnKeyType="send"
           onSubmitEditing={submit}
         />
-        <ErrorNotice error={resetRequest.error} />
+        <ErrorNotice error={formError} />
         <AuthActions>
           <Button
             label={t('auth.reset.submit')}

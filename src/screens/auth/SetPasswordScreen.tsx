@@ -14,7 +14,11 @@ import {
 } from '../../components';
 import { useSetPassword } from '../../hooks/useAuth';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { useServerErrors, useSubmit } from '../../hooks/useSubmit';
+import {
+  useRejectedEmail,
+  useServerErrors,
+  useSubmit,
+} from '../../hooks/useSubmit';
 import type { AuthScreenProps } from '../../navigation/types';
 import { validateEmail } from '../../utils/fieldRules';
 import { AuthActions, AuthCard, AuthIntro } from './AuthLayout';
@@ -46,7 +50,8 @@ export function SetPasswordScreen({
     });
     showSnackbar(t(`auth.setPassword.${purpose}.done`));
   });
-  const formError = useServerErrors(form, setPassword.error, {
+  const serverError = useRejectedEmail(form, setPassword.error, 'email');
+  const formError = useServerErrors(form, serverError, {
     invalid_code: 'code',
     weak_password: 'password',
   });

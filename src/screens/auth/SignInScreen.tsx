@@ -16,7 +16,11 @@ import {
 import { useSignIn } from '../../hooks/useAuth';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useSessionStatus } from '../../hooks/useSession';
-import { useServerErrors, useSubmit } from '../../hooks/useSubmit';
+import {
+  useRejectedEmail,
+  useServerErrors,
+  useSubmit,
+} from '../../hooks/useSubmit';
 import type { AuthScreenProps } from '../../navigation/types';
 import { MAX_PASSWORD_LENGTH, validateEmail } from '../../utils/fieldRules';
 import { AuthActions, AuthCard } from './AuthLayout';
@@ -30,7 +34,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const submit = useSubmit(form, ({ email, password }) =>
     signIn.mutateAsync({ email: email.trim(), password }),
   );
-  const formError = useServerErrors(form, signIn.error, {
+  const serverError = useRejectedEmail(form, signIn.error, 'email');
+  const formError = useServerErrors(form, serverError, {
     invalid_credentials: 'password',
   });
   const getEmail = () => form.getValues('email').trim();

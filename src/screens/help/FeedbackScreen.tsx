@@ -1,32 +1,25 @@
-import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Card,
-  ErrorNotice,
+  FormScreen,
   PageHeading,
-  Screen,
   SegmentedControl,
   TextField,
-  UnsavedChangesGuard,
   useSnackbar,
 } from '../../components';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSendFeedback } from '../../hooks/useSupport';
-import type { RootScreenProps } from '../../navigation/types';
 import type { FeedbackCreate } from '../../services/api/types';
-import { requireText } from '../../utils/fieldRules';
+import { normalizeParagraph, requireText } from '../../utils/fieldRules';
 
 const MAX_BODY_LENGTH = 2000;
 const CATEGORIES: FeedbackCreate['category'][] = ['bug', 'idea', 'other'];
 
-export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
+export function FeedbackScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const sendFeedback = useSendFeedback();
   const form = useForm<FeedbackCreate>({
@@ -36,37 +29,28 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
     control: form.control,
     name: 'category',
   });
-  const submit = useSubmit(form, values => sendFeedback.mutateAsync(values));
-  const hasText = form.formState.dirtyFields.body === true;
-
-  // Leaves after the render that has switched the guard off.
-  useEffect(() => {
-    if (sendFeedback.isSuccess) {
-      showSnackbar(t('help.feedback.sent'));
-      navigation.goBack();
-    }
-  }, [sendFeedback.isSuccess, navigation, showSnackbar, t]);
+  const submit = useSubmit(form, async values => {
+    await sendFeedback.mutateAsync({
+      ...values,
+      body: normalizeParagraph(values.body),
+    });
+    showSnackbar(t('help.feedback.sent'));
+  });
 
   return (
-    <Screen
+    <FormScreen
       title={t('help.feedback.title')}
-      footer={
-        <Button
-          icon="send-outline"
-          label={t('help.feedback.submit')}
-          busy={sendFeedback.isPending}
-          disabled={!isOnline}
-          onPress={submit}
-          style={styles.submit}
-        />
-      }
+      isDirty={form.formState.dirtyFields.body === true}
+      mutation={sendFeedback}
+      error={sendFeedback.error}
+      submitLabel={t('help.feedback.submit')}
+      submitIcon="send-outline"
+      onSubmit={submit}
     >
-      <UnsavedChangesGuard when={hasText && !sendFeedback.isSuccess} />
       <PageHeading
         title={t('help.feedback.heading')}
         subtitle={t('help.feedback.subtitle')}
       />
-      <ErrorNotice error={sendFeedback.error} />
       <Card large contentStyle={styles.form}>
         <SegmentedControl
           label={t('help.feedback.category')}
@@ -88,11 +72,10 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
           rules={{ validate: requireText(t('help.feedback.bodyRequired')) }}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: 16 },
-  submit: { flex: 1 },
 });
