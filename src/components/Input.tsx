@@ -12,6 +12,8 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
   ref?: Ref<TextInput>;
   invalid?: boolean;
   disabled?: boolean;
+  /** Starts a multiline input at two lines instead of four. */
+  compact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -20,6 +22,7 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'editable'> {
 export function Input({
   invalid = false,
   disabled = false,
+  compact = false,
   leading,
   trailing,
   onFocus,
@@ -61,6 +64,7 @@ export function Input({
           styles.input,
           { color: colors.text },
           props.multiline && styles.multiline,
+          compact && styles.compact,
           Boolean(leading) && styles.afterLeading,
           Boolean(trailing) && styles.beforeTrailing,
         ]}
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
     textAlignVertical: 'top',
   },
+  compact: { minHeight: 72 },
   leading: { paddingLeft: 14 },
   afterLeading: { paddingLeft: 8 },
   trailing: { paddingRight: 4 },

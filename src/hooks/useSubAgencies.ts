@@ -2,7 +2,6 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -14,6 +13,7 @@ import {
   updateSubAgency,
 } from '../services/api/subAgencies';
 import type { SubAgency, SubAgencyUpdate } from '../services/api/types';
+import { useInvalidation } from './useInvalidation';
 import { useApiClient } from './useSession';
 
 export function useSubAgencies(): UseQueryResult<SubAgency[]> {
@@ -22,12 +22,6 @@ export function useSubAgencies(): UseQueryResult<SubAgency[]> {
     queryKey: queryKeys.subAgencies,
     queryFn: () => fetchSubAgencies(client),
   });
-}
-
-/** `Me` holds the signed-in user's sub-agency, so the whole account is reloaded. */
-function useAccountInvalidation(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.account });
 }
 
 /** Creates a sub-agency when `subAgencyId` is undefined. */
@@ -40,7 +34,7 @@ export function useSaveSubAgency(
       subAgencyId
         ? updateSubAgency(client, subAgencyId, body)
         : createSubAgency(client, body),
-    onSuccess: useAccountInvalidation(),
+    onSuccess: useInvalidation(queryKeys.account),
   });
 }
 
@@ -48,6 +42,6 @@ export function useDeleteSubAgency(): UseMutationResult<void, Error, string> {
   const client = useApiClient();
   return useMutation({
     mutationFn: subAgencyId => deleteSubAgency(client, subAgencyId),
-    onSuccess: useAccountInvalidation(),
+    onSuccess: useInvalidation(queryKeys.account),
   });
 }

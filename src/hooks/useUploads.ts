@@ -22,9 +22,10 @@ export function useImage(url: string): UseQueryResult<UploadedImage> {
   return useQuery(getImageQueryOptions(useApiClient(), url));
 }
 
-/** Opens the photo library and uploads the choice. `onUploaded` also runs after an unmount. */
+/** Opens the photo library and uploads the choice. The callbacks also run after an unmount. */
 export function useImageUpload(
   onUploaded: (url: string) => void,
+  onError: (error: Error) => void,
 ): UseMutationResult<ImageUploadResult, Error, void> {
   const client = useApiClient();
   const queryClient = useQueryClient();
@@ -54,6 +55,7 @@ export function useImageUpload(
   return useMutation({
     mutationKey: queryKeys.uploads,
     mutationFn: pickAndUpload,
+    onError,
   });
 }
 

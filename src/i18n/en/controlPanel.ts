@@ -74,14 +74,14 @@ export const controlPanel = {
       title: 'Passenger email',
       subtitle: 'When the booking has one',
     },
-    show_logo: { title: 'Logo', subtitle: "Beside your agency's name" },
+    show_logo: { title: 'Logo', subtitle: 'Beside your name' },
     show_header_banner: {
       title: 'Header banner',
-      subtitle: 'Across the top of the ticket',
+      subtitle: 'Top of the ticket',
     },
     show_footer_banner: {
       title: 'Footer banner',
-      subtitle: 'At the end of the ticket',
+      subtitle: 'End of the ticket',
     },
     show_markup_codes: {
       title: 'Fee codes',
@@ -173,6 +173,7 @@ export const controlPanel = {
     },
     logoHint: 'PNG or JPEG, up to 1 MB',
     bannerHint: 'A wide PNG or JPEG, up to 1 MB',
+    uploadFailed: "The image wasn't added. {{reason}}",
     uploading: 'Uploading',
     loadFailed: "This image didn't load.",
     openSettings: 'Open Settings',
@@ -201,7 +202,7 @@ export const controlPanel = {
     loadFailed: "Your sub-agencies didn't load",
     emptyTitle: 'No sub-agencies yet',
     emptyMessage:
-      'Add a partner who sells through you, and their agents send tickets with their own name and logo.',
+      'Partners who sell through you can send tickets in their own name.',
     add: 'Add sub-agency',
     edit: 'Edit sub-agency',
     assignmentNote: 'To put someone in a sub-agency, open Team in Profile.',
@@ -216,6 +217,10 @@ export const controlPanel = {
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: "Its details and logo are removed. This can't be undone.",
     deleteConfirm: 'Delete',
+    inUseTitle: "{{name}} can't be deleted yet",
+    inUseMessage:
+      'It still has people in it, counting anyone deactivated. Move them out in Team first.',
+    openTeam: 'Open Team',
     deleted: 'Sub-agency deleted.',
   },
 } as const;

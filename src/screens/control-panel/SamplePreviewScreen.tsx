@@ -39,7 +39,11 @@ export function SamplePreviewScreen({
   );
 
   return (
-    <Screen title={t('controlPanel.sample.title')} scrollable={false}>
+    <Screen
+      title={t('controlPanel.sample.title')}
+      scrollable={false}
+      contentStyle={styles.content}
+    >
       <View style={[styles.controls, { backgroundColor: colors.surface }]}>
         <FormatControl value={format} onChange={setFormat} />
         <Text centered variant="caption" color="secondaryText">
@@ -62,5 +66,7 @@ export function SamplePreviewScreen({
 }
 
 const styles = StyleSheet.create({
+  // The pages scroll beneath the home indicator.
+  content: { paddingBottom: 0 },
   controls: { gap: 10, paddingHorizontal: spacing.page, paddingVertical: 12 },
 });

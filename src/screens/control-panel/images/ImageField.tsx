@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
 import {
-  ErrorNotice,
   Icon,
   IconButton,
   Notice,
   Text,
   Touchable,
+  useSnackbar,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import {
@@ -21,6 +21,7 @@ import {
   useImageUpload,
   useIsUploading,
 } from '../../../hooks/useUploads';
+import { describeError } from '../../../services/api/describeError';
 import { radius, useAppTheme } from '../../../theme';
 import { NoticeAction } from '../../tickets/NoticeAction';
 import { ImageTile, TILE_HEIGHT } from './ImageTile';
@@ -80,7 +81,13 @@ export function ImageField<Values extends FieldValues>({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { field } = useController({ control, name });
-  const upload = useImageUpload(field.onChange);
+  const showSnackbar = useSnackbar();
+  // A snackbar, because the user may be in another section when the request fails.
+  const upload = useImageUpload(field.onChange, error =>
+    showSnackbar(
+      t('controlPanel.images.uploadFailed', { reason: describeError(error) }),
+    ),
+  );
   const isUploading = useIsUploading();
   const canPick = useIsOnline() && !isUploading;
   const url: string | null = field.value;
@@ -139,7 +146,6 @@ export function ImageField<Values extends FieldValues>({
         </Touchable>
       )}
       {upload.data && <PickFailureNotice {...upload.data} />}
-      <ErrorNotice error={upload.error} />
     </>
   );
 }

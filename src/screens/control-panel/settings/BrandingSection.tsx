@@ -77,16 +77,22 @@ function MessageFields({ form }: FormProps) {
   return (
     <FieldCard>
       <SettingsTextField
+        multiline
+        compact
         form={form}
         name="texts.header_text"
         nextName="texts.footer_text"
       />
       <SettingsTextField
+        multiline
+        compact
         form={form}
         name="texts.footer_text"
         nextName="texts.support_note"
       />
       <SettingsTextField
+        multiline
+        compact
         form={form}
         name="texts.support_note"
         nextName="texts.terms_text"

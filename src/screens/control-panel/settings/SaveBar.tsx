@@ -64,7 +64,7 @@ export function SaveBar({
 
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: 12 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  count: { flex: 1 },
-  save: { minWidth: 100, minHeight: 46 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  count: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 1, maxWidth: 104, minHeight: 46 },
 });

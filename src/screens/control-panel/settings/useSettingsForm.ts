@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useMe } from '../../../hooks/useMe';
@@ -49,8 +49,9 @@ export function useSettingsForm(
     setBaseUpdatedAt(latestSettings.updated_at);
   }, [form, latestSettings]);
 
+  const { isDirty } = form.formState;
   const shouldRefresh =
-    !form.formState.isDirty &&
+    !isDirty &&
     !saveSettings.isPending &&
     latestSettings.updated_at !== baseUpdatedAt;
   // A layout effect, so that no keystroke can arrive between the check and the reset.
@@ -59,6 +60,14 @@ export function useSettingsForm(
       loadLatestSettings();
     }
   }, [shouldRefresh, loadLatestSettings]);
+
+  // The error of a failed save no longer applies once its changes are reverted.
+  const { isError, reset: clearError } = saveSettings;
+  useEffect(() => {
+    if (isError && !isDirty) {
+      clearError();
+    }
+  }, [isError, isDirty, clearError]);
 
   async function saveValues(values: FormValues): Promise<boolean> {
     const { status, settings } = await saveSettings.mutateAsync({
@@ -78,7 +87,7 @@ export function useSettingsForm(
 
   function dismissConflict(): void {
     setConflict(null);
-    saveSettings.reset();
+    clearError();
   }
 
   return {
