@@ -4,13 +4,15 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import APIRouter, FastAPI
+from fastapi import APIRouter, Depends, FastAPI
+from fastapi.routing import APIRoute
 from starlette.types import ASGIApp
 
 from farefold.agencies.pcc_router import router as pccs_router
 from farefold.agencies.router import router as agencies_router
 from farefold.agencies.sub_agency_router import router as sub_agencies_router
 from farefold.auth.router import router as auth_router
+from farefold.capacity import PayloadBudget, WriteLimit
 from farefold.config import ServerConfig
 from farefold.database import Database
 from farefold.emails.router import router as emails_router
@@ -72,7 +74,8 @@ def create_api() -> FastAPI:
     )
     add_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        write_limits = [Depends(WriteLimit(), scope="function")] if _has_writes(router) else []
+        app.include_router(router, dependencies=write_limits)
     return app
 
 
@@ -83,8 +86,13 @@ def create_app(config: ServerConfig | None = None) -> FastAPI:
     return app
 
 
+def _has_writes(router: APIRouter) -> bool:
+    return any(isinstance(route, APIRoute) and route.methods != {"GET"} for route in router.routes)
+
+
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.payload_budget = PayloadBudget()
     with app.state.database as database, run_jobs(database):
         with database.read() as connection:
             app.state.airports = load_airports(connection)

@@ -24,6 +24,7 @@ from farefold.logs import LOG_CONFIG
 from farefold.migrations.runner import migrate_database
 
 GRACEFUL_SHUTDOWN_SECONDS = 20
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(
     help="Run and administer a Farefold server. Settings are FAREFOLD_* environment variables.",
@@ -89,6 +90,7 @@ def run_serve(
         log_config=LOG_CONFIG,
         access_log=False,
         server_header=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
     )
 

@@ -10,6 +10,7 @@ from contextlib import AbstractContextManager, contextmanager
 from typing import Self
 
 from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 
 LOCK_TIMEOUT_SECONDS = 10
 # sqlite3 releases the GIL for every row, so more concurrent readers only slow each other.
@@ -88,7 +89,7 @@ def _create_sqlite_engine(url: URL, pool_size: int) -> Engine:
 
 
 def _create_postgresql_engine(url: URL, isolation_level: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         url.set(drivername="postgresql+psycopg"),
         pool_size=POSTGRESQL_POOL_SIZE,
         max_overflow=POSTGRESQL_POOL_SIZE,
@@ -96,8 +97,18 @@ def _create_postgresql_engine(url: URL, isolation_level: str) -> Engine:
         pool_pre_ping=True,
         isolation_level=isolation_level,
         hide_parameters=True,
-        connect_args={"connect_timeout": LOCK_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": LOCK_TIMEOUT_SECONDS,
+            "tcp_user_timeout": LOCK_TIMEOUT_SECONDS * 1000,
+        },
     )
+    event.listen(engine, "connect", _configure_postgresql_connection)
+    return engine
+
+
+def _configure_postgresql_connection(connection: DBAPIConnection, _pool_entry: object) -> None:
+    connection.cursor().execute(f"SET lock_timeout = '{LOCK_TIMEOUT_SECONDS}s'")
+    connection.commit()
 
 
 def _configure_sqlite_connection(connection: sqlite3.Connection, _pool_entry: object) -> None:

@@ -9,7 +9,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from farefold.errors import ErrorCode, FarefoldError
+from farefold.errors import ErrorCode, FarefoldError, UnavailableError
 from farefold.fields import describe_validation_errors
 
 logger = logging.getLogger(__name__)
@@ -47,18 +47,20 @@ async def _handle_validation_error(
     return create_error_response(422, "invalid_request", describe_validation_errors(error.errors()))
 
 
-async def _handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+async def _handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI reports a failed write to an upload's temporary file as a malformed body.
+    if isinstance(error.__cause__, OSError):
+        logger.error("temporary file not written: %s", error.__cause__.strerror)
+        return await _handle_refusal(request, UnavailableError("the upload cannot be buffered"))
     code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
     return create_error_response(error.status_code, code, error.detail, error.headers)
 
 
 async def _handle_unavailable_database(
-    _request: Request, error: exc.SQLAlchemyError
+    request: Request, error: exc.SQLAlchemyError
 ) -> JSONResponse:
     logger.error("database unavailable: %s", error.__cause__ or error)
-    return create_error_response(
-        503, "unavailable", "the database is unavailable", {"Retry-After": "5"}
-    )
+    return await _handle_refusal(request, UnavailableError("the database is unavailable"))
 
 
 async def _handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -98,3 +98,12 @@ class RateLimitError(FarefoldError):
     ) -> None:
         super().__init__(detail, code=code)
         self.headers["Retry-After"] = str(retry_after_seconds)
+
+
+class UnavailableError(FarefoldError):
+    status_code = 503
+    default_code = "unavailable"
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(detail)
+        self.headers["Retry-After"] = "5"

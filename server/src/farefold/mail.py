@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections.abc import Sequence
 from contextlib import suppress
 from email import policy
 from email.header import Header
@@ -20,6 +21,7 @@ from email_validator import validate_email
 
 from farefold import clock
 from farefold.config import ServerConfig
+from farefold.mime import Attachment, serialize_message
 
 logger = logging.getLogger(__name__)
 
@@ -59,9 +61,11 @@ def create_message(
     return message
 
 
-async def send_message(config: ServerConfig, message: EmailMessage) -> None:
+async def send_message(
+    config: ServerConfig, message: EmailMessage, attachments: Sequence[Attachment] = ()
+) -> None:
     """Deliver a message from `create_message` within the SMTP timeout, or raise MailError."""
-    content = await asyncio.to_thread(message.as_bytes)
+    content = await asyncio.to_thread(serialize_message, message, attachments)
     client = SMTP(
         hostname=config.smtp_host,
         port=config.smtp_port,

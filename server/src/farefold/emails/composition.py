@@ -17,6 +17,7 @@ from farefold.emails.rendering import render_template
 from farefold.emails.schemas import DocumentFormat
 from farefold.emails.structured_data import build_flight_reservations
 from farefold.mail import create_message
+from farefold.mime import Attachment
 from farefold.uploads.images import EncodedImage
 
 LOGO_CONTENT_ID = "logo@farefold"
@@ -43,7 +44,9 @@ class TicketEmail:
         return "e-ticket" if len(self.itinerary.passengers) == 1 else "e-tickets"
 
 
-def compose_message(config: ServerConfig, email: TicketEmail) -> EmailMessage:
+def compose_message(
+    config: ServerConfig, email: TicketEmail
+) -> tuple[EmailMessage, list[Attachment]]:
     branding, itinerary = email.branding, email.itinerary
     subject = _build_subject(email)
     calendar_file = build_calendar_file(
@@ -73,17 +76,15 @@ def compose_message(config: ServerConfig, email: TicketEmail) -> EmailMessage:
     message.add_alternative(render_template("email.html.jinja", **context), subtype="html")
     if branding.logo:
         _embed_logo(cast(MIMEPart, message.get_body(["html"])), branding.logo)
-    for file_name, content in email.pdfs.items():
-        message.add_attachment(content, "application", "pdf", filename=file_name)
+    attachments = [
+        Attachment(file_name, "application/pdf", pdf.file) for file_name, pdf in email.pdfs.items()
+    ]
     if calendar_file:
-        message.add_attachment(
-            calendar_file,
-            "text",
-            "calendar",
-            filename=f"{itinerary.pnr}.ics",
-            params={"charset": "utf-8", "method": "PUBLISH"},
+        parameters = {"charset": "utf-8", "method": "PUBLISH"}
+        attachments.append(
+            Attachment(f"{itinerary.pnr}.ics", "text/calendar", BytesIO(calendar_file), parameters)
         )
-    return message
+    return message, attachments
 
 
 def _build_subject(email: TicketEmail) -> str:

@@ -3,9 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Form, Header
 
 from farefold.auth.dependencies import SignedInCaller
+from farefold.capacity import PayloadBudgetDependency
 from farefold.dependencies import AirportsDependency, ConfigDependency, DatabaseDependency
 from farefold.emails import service
-from farefold.emails.attachments import MAX_TOTAL_PDF_BYTES, read_pdfs
+from farefold.emails.attachments import MAX_TOTAL_PDF_BYTES, validate_pdfs
 from farefold.emails.delivery import deliver_email
 from farefold.emails.schemas import EmailLog, EmailRequest
 from farefold.fields import Id, Line
@@ -23,14 +24,15 @@ def send_email(
     config: ConfigDependency,
     database: DatabaseDependency,
     airports: AirportsDependency,
+    budget: PayloadBudgetDependency,
     background_tasks: BackgroundTasks,
     idempotency_key: Annotated[Line | None, Header()] = None,
 ) -> EmailLog:
-    pdfs = read_pdfs(body.pdf, default_stem=body.pnr)
+    pdfs = validate_pdfs(body.pdf, default_stem=body.pnr)
     with database.write() as connection:
         log, email = service.queue_email(connection, caller, airports, body, pdfs, idempotency_key)
     if email:
-        background_tasks.add_task(deliver_email, config, database, email)
+        background_tasks.add_task(deliver_email, config, database, budget, email)
     return log
 
 

@@ -1,5 +1,6 @@
 """The `import-file` and `parse-file` commands."""
 
+import itertools
 from collections import Counter
 from pathlib import Path
 from typing import Annotated
@@ -17,7 +18,7 @@ from farefold.imports.parsers import parse_file
 from farefold.imports.schemas import ImportOutcome, ImportResult
 from farefold.imports.service import import_file
 
-BOOKINGS_PER_PROGRESS_LINE = 5000
+BATCHES_PER_PROGRESS_LINE = 10
 
 
 @report_errors()
@@ -55,19 +56,20 @@ def run_parse_file(
 
 
 def _import_path(database: Database, agency_id: str, path: Path) -> ImportResult:
+    batch_numbers = itertools.count(1)
+
+    def print_progress(result: ImportResult) -> None:
+        if next(batch_numbers) % BATCHES_PER_PROGRESS_LINE == 0:
+            typer.echo(f"  {result.booking_count:,} bookings read", err=True)
+
     file_name = typer.format_filename(path.name)
     try:
         with path.open("rb") as file:
-            return import_file(database, agency_id, file_name, file, _print_progress)
+            return import_file(database, agency_id, file_name, file, print_progress)
     except InvalidFileError as error:
         return ImportResult(outcome="refused", detail=error.detail)
     except OSError as error:
         return ImportResult(outcome="refused", detail=error.strerror or str(error))
-
-
-def _print_progress(result: ImportResult) -> None:
-    if result.booking_count and result.booking_count % BOOKINGS_PER_PROGRESS_LINE == 0:
-        typer.echo(f"  {result.booking_count:,} bookings read", err=True)
 
 
 def _describe(result: ImportResult) -> str:

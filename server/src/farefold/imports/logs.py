@@ -46,8 +46,14 @@ def get_import_overview(connection: Connection, caller: Caller) -> ImportOvervie
 
 def purge_old_import_logs(database: Database) -> None:
     oldest_retained = clock.get_utc_now() - IMPORT_LOG_RETENTION
+    # On PostgreSQL, two workers that wait for each other's rows would deadlock.
+    old_ids = (
+        select(ImportLogRow.id)
+        .where(ImportLogRow.created_at < oldest_retained)
+        .with_for_update(skip_locked=True)
+    )
     with database.write() as connection:
-        connection.execute(delete(ImportLogRow).where(ImportLogRow.created_at < oldest_retained))
+        connection.execute(delete(ImportLogRow).where(ImportLogRow.id.in_(old_ids)))
 
 
 def _list_unlisted_pccs(connection: Connection, caller: Caller) -> list[UnlistedPcc]:

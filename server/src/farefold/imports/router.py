@@ -1,12 +1,16 @@
+import asyncio
 from io import BytesIO
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from starlette.requests import ClientDisconnect
 
 from farefold.auth.dependencies import Administrator
+from farefold.capacity import PayloadBudgetDependency
 from farefold.dependencies import DatabaseDependency
+from farefold.errors import UnavailableError
 from farefold.fields import Id, Line
 from farefold.imports import keys, logs, service
 from farefold.imports.schemas import (
@@ -18,6 +22,7 @@ from farefold.imports.schemas import (
 )
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
+RECEIVE_TIMEOUT_SECONDS = 120
 FILE_REQUEST_BODY = {
     "description": "One JSON, Amadeus AIR, Galileo MIR or Sabre IUR file.",
     "required": True,
@@ -47,11 +52,29 @@ async def import_file(
     request: Request,
     agency_id: Annotated[str, Depends(authenticate_import_key)],
     database: DatabaseDependency,
+    budget: PayloadBudgetDependency,
     file_name: Line = "",
 ) -> ImportResult:
     # The body is read here, after authentication, and not as a parameter, which is read before it.
-    file = BytesIO(await request.body())
-    return await run_in_threadpool(service.import_file, database, agency_id, file_name, file)
+    declared_bytes = int(request.headers.get("content-length", MAX_FILE_BYTES))
+    async with budget.reserve(min(declared_bytes, MAX_FILE_BYTES)):
+        with await _receive_file(request) as file:
+            return await run_in_threadpool(
+                service.import_file, database, agency_id, file_name, file
+            )
+
+
+async def _receive_file(request: Request) -> BytesIO:
+    """Keep the file in memory, because a GDS record can hold card and passport numbers."""
+    file = BytesIO()
+    try:
+        async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+            async for chunk in request.stream():
+                file.write(chunk)
+    except (TimeoutError, ClientDisconnect) as error:
+        raise UnavailableError("the body was not received in time") from error
+    file.seek(0)
+    return file
 
 
 @router.get("/imports")

@@ -1,7 +1,7 @@
 """Imports one file in one transaction, and logs the outcome."""
 
 import hashlib
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Iterator
 from typing import BinaryIO
 from zoneinfo import ZoneInfo
 
@@ -10,7 +10,6 @@ from sqlalchemy import Connection, insert, select
 from farefold import clock
 from farefold.agencies.locks import lock_agency
 from farefold.agencies.models import AgencyRow
-from farefold.batches import split_into_batches
 from farefold.database import Database
 from farefold.errors import InvalidFileError, NotFoundError
 from farefold.imports.apply import apply_events
@@ -22,6 +21,8 @@ from farefold.imports.schemas import ImportResult
 from farefold.live.changes import record_change
 
 EVENTS_PER_BATCH = 500
+# Passengers, coupons and segments. A batch of group bookings reaches this limit first.
+ITEMS_PER_BATCH = 3000
 DIGEST_CHUNK_BYTES = 1024 * 1024
 
 
@@ -44,7 +45,7 @@ def import_file(
             if _is_applied(connection, agency_id, digest):
                 return ImportResult(outcome="duplicate", format=result.format)
             received_at = clock.get_utc_now().astimezone(context.time_zone).replace(microsecond=0)
-            for events in split_into_batches(parse_file(file, context), EVENTS_PER_BATCH):
+            for events in _split_events(parse_file(file, context)):
                 apply_events(connection, agency_id, events, received_at)
                 _count_events(result, events)
                 report_progress(result)
@@ -58,6 +59,21 @@ def import_file(
             log_import(connection, agency_id, file_name, refusal)
         raise
     return result
+
+
+def _split_events(events: Iterable[ImportEvent]) -> Iterator[list[ImportEvent]]:
+    batch: list[ImportEvent] = []
+    item_count = 0
+    for event in events:
+        batch.append(event)
+        if isinstance(event, IssueEvent):
+            item_count += len(event.ticket.segments)
+            item_count += sum(1 + len(passenger.coupons) for passenger in event.ticket.passengers)
+        if len(batch) == EVENTS_PER_BATCH or item_count >= ITEMS_PER_BATCH:
+            yield batch
+            batch, item_count = [], 0
+    if batch:
+        yield batch
 
 
 def _load_parse_context(connection: Connection, agency_id: str) -> ParseContext:

@@ -8,7 +8,9 @@ from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from farefold.errors import InvalidFileError
 
-MAX_PIXEL_COUNT = 4096 * 4096
+# Pillow holds up to four copies of the pixels, at 4 bytes each.
+MAX_PIXEL_COUNT = 1920 * 1080
+MAX_DECODED_BYTES = MAX_PIXEL_COUNT * 4
 MAX_STORED_SIDE_PIXELS = 1600
 MAX_STORED_BYTES = 500_000
 JPEG_QUALITY = 88
@@ -41,8 +43,6 @@ def normalize_image(content: bytes) -> EncodedImage:
 
 
 def _decode_pixels(source: Image.Image) -> Image.Image:
-    # A large JPEG is decoded at a reduced scale, which needs a fraction of the memory.
-    source.draft(None, (MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS))
     orientation = source.getexif().get(ExifTags.Base.Orientation)
     image = _convert_to_srgb(source)
     # exif_transpose rewrites the other EXIF tags and fails on a malformed one, so they go first.

@@ -4,10 +4,14 @@ from typing import Any
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
+from starlette.formparsers import MultiPartParser
 
 from farefold.auth.dependencies import get_sign_in_id
 
 MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+# With the default of 1 MB for each file, a queued email with many PDFs would stay in memory.
+MultiPartParser.spool_max_size = 64 * 1024
 
 _read_credentials = HTTPBearer()
 

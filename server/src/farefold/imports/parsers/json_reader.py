@@ -9,7 +9,7 @@ from typing import BinaryIO
 from farefold.errors import InvalidFileError
 
 # The buffer holds this much text beyond the offset, so that any valid ticket is in it whole.
-MAX_VALUE_LENGTH = 4_000_000
+MAX_VALUE_LENGTH = 1_000_000
 ENCODING_SIGNATURE_LENGTH = 4
 TOKEN_START = re.compile(r"\S")
 DECODER = json.JSONDecoder(parse_float=Decimal)
