@@ -175,3 +175,18 @@ test('Retry after a lost response sends no second email', async ({
   await expect(page.getByText('Email sent')).toBeVisible();
   expect(await mailbox.readMails()).toHaveLength(1);
 });
+
+test('an address that only the server refuses is named as the cause', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('agent');
+  await openEmailSheet(page, BOOKINGS.international.pnr);
+  await getField(page, 'To').fill('vikram..menon@mail.example');
+
+  await getButton(page, 'Send').click();
+
+  await expect(
+    page.getByText("Email can't be sent to this address."),
+  ).toBeVisible();
+});

@@ -123,3 +123,19 @@ test('email to each passenger', async ({ page, signIn, mailbox, capture }) => {
   await expect(page.getByRole('dialog').getByText('Sent')).toBeVisible();
   await capture('email-each-passenger-status', { isMain: true });
 });
+
+test('offline with the email sheet open', async ({
+  page,
+  signIn,
+  device,
+  capture,
+}) => {
+  await signIn('agent');
+  await openEmailSheet(page, BOOKINGS.international.pnr);
+  await getField(page, 'Message (optional)').fill(
+    'Web check-in opens on Thursday.',
+  );
+  await device.setOnline(false);
+  await expect(getButton(page, 'Send')).toBeDisabled();
+  await capture('email-offline');
+});

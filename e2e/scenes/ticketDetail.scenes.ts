@@ -93,3 +93,19 @@ test('ticket detail failures', async ({ page, signIn, capture }) => {
   await expect(getButton(page, 'Back to tickets')).toBeVisible();
   await capture('detail-not-found');
 });
+
+test('nine passengers', async ({ page, signIn, capture }) => {
+  const { pnr } = BOOKINGS.ninePassengers;
+  await signIn('agent');
+  await getBookingRow(page, BOOKINGS.family.pnr).hover();
+  await page.mouse.wheel(0, 900);
+  await expect(getBookingRow(page, pnr)).toBeInViewport();
+  await capture('tickets-list-scrolled', { isMain: true });
+
+  await getBookingRow(page, pnr).click();
+  await expect(getButton(page, 'Generate')).toBeVisible();
+  await capture('detail-nine-passengers');
+
+  await scrollToSection(page, 'Flights');
+  await capture('detail-nine-passengers-flights');
+});

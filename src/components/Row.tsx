@@ -37,7 +37,7 @@ function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text color="secondaryText" style={styles.subtitle}>
+          <Text variant="footnote" color="secondaryText">
             {subtitle}
           </Text>
         ) : null}
@@ -149,5 +149,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  subtitle: { fontSize: 13, lineHeight: 18 },
 });

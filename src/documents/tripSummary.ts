@@ -8,7 +8,7 @@ import {
 import {
   listFlownSegments,
   listIssuedPassengers,
-  listPassengerFlights,
+  listSegmentPassengers,
 } from '../utils/passengerFlights';
 import { formatPassengerName } from '../utils/passengerNames';
 import { formatTicketNumber } from '../utils/ticketNumbers';
@@ -74,13 +74,9 @@ function formatFlyingPassengers(
   passengers: Passenger[],
   segment: Segment,
 ): string | null {
-  const names = passengers
-    .filter(passenger =>
-      listPassengerFlights(ticket, passenger).some(
-        flight => flight.segment === segment,
-      ),
-    )
-    .map(passenger => formatPassengerName(passenger.name));
+  const names = listSegmentPassengers(ticket, passengers, segment).map(
+    passenger => formatPassengerName(passenger.name),
+  );
   return names.length < passengers.length
     ? i18n.t('documents.summary.onlyFor', { names: formatList(names) })
     : null;

@@ -21,5 +21,6 @@ export const typography = {
   title: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  footnote: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;

@@ -44,6 +44,19 @@ export function listPassengerFlights(
   });
 }
 
+/** Returns those of `passengers` who fly `segment`. */
+export function listSegmentPassengers(
+  ticket: Ticket,
+  passengers: Passenger[],
+  segment: Segment,
+): Passenger[] {
+  return passengers.filter(passenger =>
+    listPassengerFlights(ticket, passenger).some(
+      flight => flight.segment === segment,
+    ),
+  );
+}
+
 /** Returns the seat and meal of `segment` that belong to no particular passenger. */
 export function getBookingSeatAndMeal(
   ticket: Ticket,

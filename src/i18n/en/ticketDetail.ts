@@ -51,6 +51,8 @@ export const ticketDetail = {
     arrives: 'Arrives',
     airlineReference: 'Airline ref. {{pnr}}',
     onlyFor: 'For {{names}}',
+    seatCount_one: '{{count}} seat',
+    seatCount_other: '{{count}} seats',
     mealCount_one: '{{count}} meal',
     mealCount_other: '{{count}} meals',
     class: 'Class',

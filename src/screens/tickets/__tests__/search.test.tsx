@@ -39,7 +39,9 @@ test("Android's back button ends the search", async () => {
   platform.restore();
 
   const [, handleBackPress] = addListener.mock.lastCall ?? [];
-  await act(async () => handleBackPress?.());
+  await act(async () =>
+    handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
 
   expect(screen.getByText('DEL1A2B')).toBeOnTheScreen();
 });

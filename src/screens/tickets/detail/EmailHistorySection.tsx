@@ -34,17 +34,17 @@ function EmailRow({ ticket, email }: { ticket: Ticket; email: EmailLog }) {
         </Text>
         <Badge {...getDeliveryBadge(email.status)} />
       </View>
-      <Text color="secondaryText" style={styles.detail}>
+      <Text variant="footnote" color="secondaryText">
         {contents.filter(Boolean).join(' · ')}
       </Text>
-      <Text color="secondaryText" style={styles.detail}>
+      <Text variant="footnote" color="secondaryText">
         {t('ticketDetail.history.sentBy', {
           userName: email.user_name,
           time: formatAgencyDateTime(email.created_at_local, today),
         })}
       </Text>
       {email.error && (
-        <Text color="error" style={styles.detail}>
+        <Text variant="footnote" color="error">
           {t(`email.failures.${email.error}`)}
         </Text>
       )}
@@ -90,5 +90,4 @@ const styles = StyleSheet.create({
   },
   recipientLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   recipient: { flex: 1 },
-  detail: { fontSize: 13, lineHeight: 18 },
 });

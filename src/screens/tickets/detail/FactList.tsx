@@ -39,7 +39,7 @@ export function FactList({ facts, style }: FactListProps) {
       {names.map(name => (
         <View key={name} style={styles.fact}>
           <Icon name={FACT_ICONS[name]} size={16} />
-          <Text variant="label" style={styles.value}>
+          <Text variant="footnote" style={styles.value}>
             {facts[name]}
           </Text>
         </View>
@@ -49,7 +49,7 @@ export function FactList({ facts, style }: FactListProps) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 6 },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
-  value: { flexShrink: 1, fontSize: 13 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 6 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+  value: { flexShrink: 1, fontWeight: '500' },
 });

@@ -16,7 +16,7 @@ import { formatStops, formatTerminal } from '../../../utils/travelLabels';
 
 /** Shortens "Indira Gandhi International Airport" to "Indira Gandhi Intl". */
 function shortenAirportName(name: string): string {
-  return name.replace(/\bInternational( Airport)?\b/, 'Intl');
+  return name.replace(/ International( Airport)?\b/, '\u00a0Intl');
 }
 
 interface EndpointProps {
@@ -74,12 +74,15 @@ function Endpoint({ side, segment }: EndpointProps) {
           )}
         </Text>
       )}
-      <Text style={[styles.detail, alignment]}>{date}</Text>
+      <Text variant="footnote" style={[styles.date, alignment]}>
+        {date}
+      </Text>
       {details.filter(Boolean).map((detail, index) => (
         <Text
           key={index}
+          variant="caption"
           color="secondaryText"
-          style={[styles.detail, alignment]}
+          style={alignment}
         >
           {detail}
         </Text>
@@ -139,10 +142,10 @@ export function FlightRoute({ segment }: { segment: Segment }) {
 
 const styles = StyleSheet.create({
   route: { flexDirection: 'row', gap: 16 },
-  endpoint: { flex: 1 },
+  endpoint: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   arrivalText: { textAlign: 'right' },
-  detail: { fontSize: 13, lineHeight: 18 },
-  // Lies over the inner ends of both endpoints, so that airport names get half the card each.
+  date: { marginBottom: 2 },
+  // Lies over the inner ends of both endpoints, so that airport names can use the card's width.
   path: { position: 'absolute', left: 78, right: 78, gap: 3 },
   pathLine: {
     flexDirection: 'row',

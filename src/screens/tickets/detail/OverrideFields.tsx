@@ -10,9 +10,8 @@ import type {
   Ticket,
 } from '../../../services/api/types';
 import { spacing } from '../../../theme';
+import { MAX_TEXT_LENGTH } from '../../../utils/fieldRules';
 import { describeSharedFare, formatFeeHint } from './overrideHints';
-
-const MAX_NOTE_LENGTH = 200;
 
 export interface OverrideValues {
   isFareHidden: boolean;
@@ -70,7 +69,7 @@ export function OverrideFields({
         name="note"
         label={t('ticketDetail.override.note')}
         hint={t('ticketDetail.override.noteHint')}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_TEXT_LENGTH}
         returnKeyType="done"
       />
     </>

@@ -19,6 +19,7 @@ import {
 import { useSettings } from '../../../hooks/useSettings';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { Ticket } from '../../../services/api/types';
+import { normalizeLine } from '../../../utils/fieldRules';
 import { parseMarkup } from '../../../utils/markupRules';
 import { formatPassengerName } from '../../../utils/passengerNames';
 import { OverrideFields, type OverrideValues } from './OverrideFields';
@@ -73,7 +74,7 @@ export function OverrideSheet({
         type: settings.markup_type,
         currency: ticket.fare.currency,
       }),
-      note: note.replace(/\s+/g, ' ').trim(),
+      note: normalizeLine(note),
     });
     finish(t('ticketDetail.override.saved'));
   });

@@ -65,7 +65,7 @@ function PassengerRow({
       onPress={isEditable ? () => onEdit(ticketNumber) : undefined}
     >
       {notes.map(note => (
-        <Text key={note} color="secondaryText" style={styles.note}>
+        <Text key={note} variant="footnote" color="secondaryText">
           {note}
         </Text>
       ))}
@@ -96,7 +96,6 @@ export function PassengerList(props: PassengerListProps) {
 }
 
 const styles = StyleSheet.create({
-  note: { fontSize: 13, lineHeight: 18 },
   badges: { gap: 6 },
   badgesBelow: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6 },
   badgesBeside: { alignItems: 'flex-end' },

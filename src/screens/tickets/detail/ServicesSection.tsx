@@ -79,7 +79,11 @@ export function ServicesSection({ ticket }: { ticket: Ticket }) {
                     to: spellOut(segment.to_iata),
                   })}
                 >
-                  <Text color="secondaryText" style={styles.route}>
+                  <Text
+                    variant="footnote"
+                    color="secondaryText"
+                    style={styles.route}
+                  >
                     {`${segment.from_iata} → ${segment.to_iata}`}
                   </Text>
                 </View>
@@ -100,6 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   flight: { flexDirection: 'row', gap: 4 },
-  route: { minWidth: 78, fontSize: 13 },
-  facts: { flex: 1, columnGap: 8, rowGap: 2 },
+  route: { minWidth: 78 },
+  facts: { flex: 1, rowGap: 2 },
 });

@@ -3,6 +3,7 @@ import type { Segment, Ticket } from '../../../services/api/types';
 import {
   getBookingSeatAndMeal,
   listPassengerFlights,
+  listSegmentPassengers,
 } from '../../../utils/passengerFlights';
 import { formatGivenName } from '../../../utils/passengerNames';
 import {
@@ -13,6 +14,8 @@ import {
 } from '../../../utils/travelLabels';
 import { listShownPassengers } from '../shownFlights';
 import type { Facts } from './FactList';
+
+const MAX_LISTED_SEAT_COUNT = 3;
 
 function listDistinctValues(values: (string | null)[]): string[] {
   return [...new Set(values.filter(value => value !== null))];
@@ -32,13 +35,17 @@ export function summarizeSegment(ticket: Ticket, segment: Segment): Facts {
   // An infant's smaller allowance is in the section of each passenger's services.
   const seatedFlights = flights.filter(flight => !flight.isInfant);
   const baggageFlights = seatedFlights.length > 0 ? seatedFlights : flights;
+  const seats = listDistinctValues(services.map(({ seat }) => seat));
   const meals = services.flatMap(({ meal }) => meal ?? []);
   return {
     class: formatTravelClass(segment),
     baggage: listDistinctValues(
       baggageFlights.map(({ baggage }) => baggage && formatBaggage(baggage)),
     ).join(' / '),
-    seat: listDistinctValues(services.map(({ seat }) => seat)).join(', '),
+    seat:
+      seats.length > MAX_LISTED_SEAT_COUNT
+        ? i18n.t('ticketDetail.flights.seatCount', { count: seats.length })
+        : seats.join(', '),
     meal:
       meals.length > 1
         ? i18n.t('ticketDetail.flights.mealCount', { count: meals.length })
@@ -52,13 +59,9 @@ export function formatSegmentPassengers(
   segment: Segment,
 ): string | null {
   const passengers = listShownPassengers(ticket);
-  const names = passengers
-    .filter(passenger =>
-      listPassengerFlights(ticket, passenger).some(
-        flight => flight.segment === segment,
-      ),
-    )
-    .map(passenger => formatGivenName(passenger.name));
+  const names = listSegmentPassengers(ticket, passengers, segment).map(
+    passenger => formatGivenName(passenger.name),
+  );
   return names.length < passengers.length
     ? i18n.t('ticketDetail.flights.onlyFor', { names: formatList(names) })
     : null;

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
+    marginRight: -12,
     marginBottom: -12,
   },
   message: { flex: 1 },

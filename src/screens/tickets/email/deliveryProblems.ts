@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { i18n } from '../../../i18n';
 import { describeError } from '../../../services/api/describeError';
-import { hasErrorCode } from '../../../services/api/errors';
+import { hasErrorCode, isFieldRejected } from '../../../services/api/errors';
 import type { EmailLog } from '../../../services/api/types';
 import { PdfCreationError } from '../../../services/device/temporaryPdfs';
 
@@ -49,6 +49,9 @@ export function describeSubmissionError(error: unknown): DeliveryProblem {
       message: i18n.t('email.unconfirmed'),
       tone: 'error',
     };
+  }
+  if (isFieldRejected(error, 'recipient')) {
+    return describeFailure(i18n.t('email.recipientRejected'));
   }
   if (hasErrorCode(error, 'too_large')) {
     return describeFailure(i18n.t('email.tooLarge'));

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { buildDocuments, type DocumentSource } from '../../../documents';
 import type { SendEmail } from '../../../hooks/useEmails';
 import type { DocumentFormat, Passenger } from '../../../services/api/types';
+import { normalizeParagraph } from '../../../utils/fieldRules';
 import { type Delivery, useDeliveries } from './useDeliveries';
 
 export type EmailMode = 'together' | 'individually';
@@ -108,7 +109,7 @@ export function useEmailForm(
         ticket_numbers: ticketNumbers,
         recipient: form.getValues(fieldName).trim(),
         format,
-        message: form.getValues('message').trim(),
+        message: normalizeParagraph(form.getValues('message')),
       };
       return {
         key: fieldName,

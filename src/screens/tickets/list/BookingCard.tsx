@@ -49,7 +49,12 @@ export function BookingCard({ row, onPress }: BookingCardProps) {
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
-        <Text tabular color="secondaryText" style={styles.issued}>
+        <Text
+          tabular
+          variant="footnote"
+          color="secondaryText"
+          style={styles.issued}
+        >
           {row.issued}
         </Text>
       </View>
@@ -109,7 +114,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   pnr: { fontWeight: '700', letterSpacing: 0.8 },
-  issued: { fontSize: 13, lineHeight: 22 },
+  issued: { marginTop: 2 },
   others: { fontWeight: '400' },
   route: { flex: 1 },
   skeleton: { gap: 13 },
