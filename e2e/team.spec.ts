@@ -68,6 +68,37 @@ test('sending an invitation again mails a new code', async ({
     .not.toBe(firstCode);
 });
 
+test('an address that only the server refuses is explained at its field', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('admin');
+  await openProfileRow(page, 'Team');
+  await fillInvitation(page, {
+    ...INVITEE,
+    email: 'meera..joshi@sahyadri.example',
+  });
+
+  await getButton(page, 'Send invitation').click();
+
+  await expect(page.getByText('Enter an address like')).toBeVisible();
+});
+
+test('an invitation that the mail server rejects is marked as not sent', async ({
+  page,
+  signIn,
+  mailbox,
+}) => {
+  await mailbox.setRejecting(true);
+  await signIn('admin');
+  await openProfileRow(page, 'Team');
+  await fillInvitation(page, INVITEE);
+
+  await getButton(page, 'Send invitation').click();
+
+  await expect(getRow(page, INVITEE.name)).toContainText('Email not sent');
+});
+
 test('an agent who is limited to one PCC finds no ticket of another', async ({
   page,
   signIn,

@@ -26,12 +26,13 @@ test('invitation', async ({ page, signIn, capture }) => {
 
   await page.getByRole('switch', { name: 'All PCCs' }).click();
   await getButton(page, 'Send invitation').click();
-  await expect(page.getByText('Choose at least one PCC.')).toBeInViewport();
+  await expect(page.getByText('Choose at least one PCC.')).toBeVisible();
+  await getRow(page, 'Default PCC:').scrollIntoViewIfNeeded();
   await capture('team-invite-no-pcc');
 
   await page.getByRole('checkbox', { name: 'DEL1A2B' }).click();
   await getButton(page, 'Send invitation').click();
-  await expect(page.getByText('Invitation sent to')).toBeVisible();
+  await expect(page.getByText('An invitation is on its way')).toBeVisible();
   await capture('team-invited', { isMain: true });
 
   await getRow(page, INVITEE.name).click();

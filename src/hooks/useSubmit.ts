@@ -6,8 +6,13 @@ import type {
   UseFormReturn,
 } from 'react-hook-form';
 
+import { i18n } from '../i18n';
 import { describeError } from '../services/api/describeError';
-import { ApiError, type ApiErrorCode } from '../services/api/errors';
+import {
+  ApiError,
+  type ApiErrorCode,
+  isFieldRejected,
+} from '../services/api/errors';
 
 /**
  * Returns the handler for a form's button and return key. It validates, then awaits `onValid`,
@@ -49,8 +54,34 @@ export function useServerErrors<Values extends FieldValues>(
     error instanceof ApiError ? fieldNames[error.code] : undefined;
   useEffect(() => {
     if (fieldName) {
-      setError(fieldName, { message: describeError(error) });
+      setError(
+        fieldName,
+        { message: describeError(error) },
+        { shouldFocus: true },
+      );
     }
   }, [error, fieldName, setError]);
   return fieldName ? null : error;
+}
+
+/**
+ * The server checks an email address more strictly than a form does. Shows its refusal below the
+ * field `name`, which is also the body's, and returns any other error.
+ */
+export function useRejectedEmail<Values extends FieldValues>(
+  { setError }: UseFormReturn<Values>,
+  error: Error | null,
+  name: FieldPath<Values>,
+): Error | null {
+  const isRejected = isFieldRejected(error, name);
+  useEffect(() => {
+    if (isRejected) {
+      setError(
+        name,
+        { message: i18n.t('common.emailInvalid') },
+        { shouldFocus: true },
+      );
+    }
+  }, [error, isRejected, name, setError]);
+  return isRejected ? null : error;
 }

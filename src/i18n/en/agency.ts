@@ -2,7 +2,7 @@ export const agency = {
   title: 'Agency details',
   rowSubtitle: 'IATA code, GSTIN and time zone',
   registration: 'Registration',
-  registrationSubtitle: 'Printed on your tickets, if you have them',
+  registrationSubtitle: 'Printed on the tickets you send',
   iataCode: 'IATA code',
   iataCodeHint: "Leave it empty if you aren't accredited",
   iataCodeInvalid: 'Enter the 7 or 8 digits of your IATA code.',

@@ -10,9 +10,9 @@ export const imports = {
   },
   keys: {
     title: 'Import keys',
-    subtitle: 'One for each PC that sends tickets',
+    subtitle: 'One for each sending PC',
     emptyTitle: 'No keys yet',
-    emptySubtitle: 'Create one for the PC that receives your GDS files.',
+    emptySubtitle: 'Create one to connect your GDS.',
     suffix: 'Ends in {{suffix}}',
     lastUsed: 'Used {{time}}',
     neverUsed: 'Not used yet',
@@ -81,9 +81,9 @@ export const imports = {
       message: 'Share it with whoever looks after that PC.',
     },
     runUploader: {
-      title: 'Start the uploader on that PC',
+      title: 'Start the uploader',
       message:
-        'Farefold support sends you the uploader. Give it the folder, the key and this address: {{serverUrl}}',
+        'Ask support for the uploader. On that PC, give it the folder, the key and this address: {{serverUrl}}',
     },
     issueTicket: {
       title: 'Issue a ticket',

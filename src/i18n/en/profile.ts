@@ -21,13 +21,13 @@ export const profile = {
   pccs: {
     title: 'PCCs',
     subtitle: {
-      admin: 'The offices that issue your tickets',
+      admin: 'Your ticketing offices',
       agent: 'The offices whose tickets you can see',
     },
     empty: {
       admin: {
         title: 'No PCCs yet',
-        subtitle: "Add your office's Pseudo City Code to see its tickets.",
+        subtitle: 'Add one to see its tickets.',
       },
       agent: {
         title: 'No PCCs yet',

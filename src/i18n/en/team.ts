@@ -9,7 +9,7 @@ export const team = {
   },
   alone: {
     title: "It's just you so far",
-    message: 'Invite your agents, and each gets a sign-in of their own.',
+    message: 'Each agent you invite gets their own sign-in.',
   },
   you: 'You',
   pccCount_zero: 'No PCCs',
@@ -18,6 +18,7 @@ export const team = {
   statuses: {
     pending: 'Not joined yet',
     expired: 'Invitation expired',
+    undelivered: 'Email not sent',
     deactivated: 'Deactivated',
   },
   invite: {
@@ -26,7 +27,7 @@ export const team = {
     subtitle: 'We email them a code that lasts 7 days.',
     email: 'Email',
     submit: 'Send invitation',
-    sent: 'Invitation sent to {{email}}.',
+    sent: 'An invitation is on its way to {{name}}.',
   },
   member: {
     title: 'Team member',
@@ -51,12 +52,14 @@ export const team = {
       admin: 'Administrators see every PCC',
     },
     pccsRequired: 'Choose at least one PCC.',
+    pccsRequiredSummary: 'Under PCC access, choose what they can see.',
     defaultPccHint: 'Tickets opens on this PCC',
   },
   invitation: {
-    pending:
-      "They haven't joined yet. The code lasts 7 days from when it was sent.",
+    pending: 'Their code lasts 7 days from when it was sent.',
     expired: 'Their code no longer works. Send a new one.',
+    undelivered:
+      "Their invitation couldn't be sent. If the address is wrong, deactivate this account and invite them again.",
     resend: 'Send invitation again',
   },
   deactivation: {

@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components';
 
 export function FieldCard({ children }: { children: ReactNode }) {
-  return (
-    <Card large contentStyle={styles.fields}>
-      {children}
-    </Card>
-  );
+  return <Card contentStyle={styles.fields}>{children}</Card>;
 }
 
 const styles = StyleSheet.create({

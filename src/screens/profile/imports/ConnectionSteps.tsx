@@ -20,7 +20,7 @@ export function ConnectionSteps() {
       <FieldCard>
         {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>
-            <Avatar initials={String(index + 1)} size={32} />
+            <Avatar initials={String(index + 1)} size={40} />
             <View style={styles.text}>
               <Text variant="title">{t(`imports.steps.${step}.title`)}</Text>
               <Text selectable color="secondaryText">
@@ -36,5 +36,5 @@ export function ConnectionSteps() {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 12 },
-  text: { flex: 1, gap: 2, paddingTop: 4 },
+  text: { flex: 1, gap: 2 },
 });

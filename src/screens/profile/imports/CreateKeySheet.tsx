@@ -15,7 +15,11 @@ import { useCreateImportKey } from '../../../hooks/useImports';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ImportKeyCreate } from '../../../services/api/types';
 import { useDeviceServices } from '../../../services/device';
-import { MAX_TEXT_LENGTH, requireText } from '../../../utils/fieldRules';
+import {
+  MAX_TEXT_LENGTH,
+  normalizeLine,
+  requireText,
+} from '../../../utils/fieldRules';
 import { CodeBlock } from './CodeBlock';
 
 /** Asks for a name, then shows the key. Both steps return a `Sheet`, so one modal stays open. */
@@ -26,7 +30,9 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
   const createKey = useCreateImportKey();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const form = useForm<ImportKeyCreate>({ defaultValues: { label: '' } });
-  const submit = useSubmit(form, values => createKey.mutateAsync(values));
+  const submit = useSubmit(form, ({ label }) =>
+    createKey.mutateAsync({ label: normalizeLine(label) }),
+  );
 
   if (createKey.isSuccess) {
     const { key, label } = createKey.data;

@@ -16,16 +16,15 @@ export function describeOutcome(log: ImportLog): string {
     .join(', ');
 }
 
-/** Returns the booking, or else the file name, then the GDS and the time. */
+/** Returns the booking, or else the file name, with the GDS, and the time on a second line. */
 export function describeOrigin(log: ImportLog, today: string): string {
   const subject =
     log.booking_count > 1
       ? i18n.t('imports.recent.bookingCount', { count: log.booking_count })
       : (log.pnr ?? log.file_name);
   const source = log.format && i18n.t(`imports.recent.formats.${log.format}`);
-  return [subject, source, formatAgencyDateTime(log.created_at_local, today)]
-    .filter(Boolean)
-    .join(' · ');
+  const file = [subject, source].filter(Boolean).join(' · ');
+  return `${file}\n${formatAgencyDateTime(log.created_at_local, today)}`.trim();
 }
 
 export function describeKey(key: ImportKey, today: string): string {

@@ -12,7 +12,7 @@ import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useAddPcc } from '../../../hooks/usePccs';
 import { useServerErrors, useSubmit } from '../../../hooks/useSubmit';
 import type { PccCreate } from '../../../services/api/types';
-import { MAX_TEXT_LENGTH } from '../../../utils/fieldRules';
+import { MAX_TEXT_LENGTH, normalizeLine } from '../../../utils/fieldRules';
 import { normalizeIdentifier, validatePccCode } from '../identifierRules';
 
 interface AddPccSheetProps {
@@ -34,7 +34,7 @@ export function AddPccSheet({ initialCode = '', onClose }: AddPccSheetProps) {
   const submit = useSubmit(form, async values => {
     const { code } = await addPcc.mutateAsync({
       code: normalizeIdentifier(values.code),
-      label: values.label,
+      label: normalizeLine(values.label),
     });
     onClose();
     showSnackbar(t('profile.pccs.added', { code }));

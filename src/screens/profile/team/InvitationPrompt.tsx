@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Text, useSnackbar } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useResendInvitation } from '../../../hooks/useUsers';
+import type { MemberStatus } from './memberStatus';
 
 interface InvitationPromptProps {
   userId: string;
-  status: 'pending' | 'expired';
+  status: Exclude<MemberStatus, 'accepted' | 'deactivated'>;
 }
 
 export function InvitationPrompt({ userId, status }: InvitationPromptProps) {
@@ -17,7 +18,8 @@ export function InvitationPrompt({ userId, status }: InvitationPromptProps) {
 
   function resend() {
     resendInvitation.mutate(userId, {
-      onSuccess: ({ email }) => showSnackbar(t('team.invite.sent', { email })),
+      onSuccess: member =>
+        showSnackbar(t('team.invite.sent', { name: member.display_name })),
     });
   }
 

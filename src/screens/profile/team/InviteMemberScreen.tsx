@@ -9,7 +9,11 @@ import {
 } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import { useSubAgencies } from '../../../hooks/useSubAgencies';
-import { useServerErrors, useSubmit } from '../../../hooks/useSubmit';
+import {
+  useRejectedEmail,
+  useServerErrors,
+  useSubmit,
+} from '../../../hooks/useSubmit';
 import { useInviteUser } from '../../../hooks/useUsers';
 import type { SubAgency } from '../../../services/api/types';
 import { validateEmail } from '../../../utils/fieldRules';
@@ -28,15 +32,16 @@ function InvitationForm({ subAgencies }: { subAgencies: SubAgency[] }) {
   const form = useForm({
     defaultValues: buildInvitationValues(user.default_pcc),
   });
-  const formError = useServerErrors(form, inviteUser.error, {
+  const serverError = useRejectedEmail(form, inviteUser.error, 'email');
+  const formError = useServerErrors(form, serverError, {
     duplicate_email: 'email',
   });
   const submit = useSubmit(form, async values => {
-    const { email } = await inviteUser.mutateAsync({
+    const member = await inviteUser.mutateAsync({
       ...buildAssignment(values, pccs),
       email: values.email.trim(),
     });
-    showSnackbar(t('team.invite.sent', { email }));
+    showSnackbar(t('team.invite.sent', { name: member.display_name }));
   });
 
   return (

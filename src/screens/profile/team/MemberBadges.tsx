@@ -9,6 +9,7 @@ import { getMemberStatus } from './memberStatus';
 const STATUS_TONES = {
   pending: 'warning',
   expired: 'error',
+  undelivered: 'error',
   deactivated: 'neutral',
 } as const;
 

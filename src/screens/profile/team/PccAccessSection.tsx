@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import {
   Section,
   SelectField,
   SwitchRow,
+  useSnackbar,
 } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import { FieldCard } from '../FieldCard';
@@ -25,6 +27,7 @@ export function PccAccessSection({
 }) {
   const { t } = useTranslation();
   const { pccs } = useMe();
+  const showSnackbar = useSnackbar();
   const { control } = form;
   const values = form.watch();
   const visiblePccs = listVisiblePccs(values, pccs);
@@ -40,6 +43,15 @@ export function PccAccessSection({
         t('team.fields.pccsRequired'),
     },
   });
+
+  const { submitCount } = form.formState;
+
+  // Unlike a text field, the rows take no focus, so their error can be out of view.
+  useEffect(() => {
+    if (form.getFieldState('chosenPccCodes').invalid) {
+      showSnackbar(t('team.fields.pccsRequiredSummary'));
+    }
+  }, [submitCount, form, showSnackbar, t]);
 
   function toggleCode(code: string) {
     const codes = chosenCodes.value;

@@ -53,7 +53,7 @@ function MemberEditor({ member, subAgencies }: MemberEditorProps) {
         <Identity user={member}>
           <MemberBadges member={member} />
         </Identity>
-        {(status === 'pending' || status === 'expired') && (
+        {status !== 'accepted' && status !== 'deactivated' && (
           <InvitationPrompt userId={member.id} status={status} />
         )}
         {status === 'deactivated' && <ReactivationPrompt member={member} />}

@@ -25,7 +25,7 @@ interface Group {
 }
 
 const GROUPS: Group[] = [
-  { name: 'invited', statuses: ['pending', 'expired'] },
+  { name: 'invited', statuses: ['pending', 'expired', 'undelivered'] },
   { name: 'active', statuses: ['accepted'] },
   { name: 'deactivated', statuses: ['deactivated'] },
 ];

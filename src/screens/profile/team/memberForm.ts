@@ -4,6 +4,7 @@ import type {
   TeamMember,
   UserInvitation,
 } from '../../../services/api/types';
+import { normalizeLine } from '../../../utils/fieldRules';
 
 type Assignment = Omit<UserInvitation, 'email'>;
 
@@ -64,7 +65,7 @@ export function buildAssignment(
 ): Assignment {
   const visibleCodes = listVisiblePccs(values, agencyPccs).map(pcc => pcc.code);
   return {
-    display_name: values.name.trim(),
+    display_name: normalizeLine(values.name),
     role: values.role,
     sub_agency_id: values.subAgencyId,
     default_pcc: visibleCodes.find(code => code === values.defaultPcc) ?? null,

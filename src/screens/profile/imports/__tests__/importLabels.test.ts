@@ -15,17 +15,17 @@ test.each([
 });
 
 test.each([
-  ['K7QX2M · Amadeus · 10 Jan, 9:32 am', {}],
+  ['K7QX2M · Amadeus\n10 Jan, 9:32 am', {}],
   [
-    '12 bookings · JSON · 10 Jan, 9:32 am',
+    '12 bookings · JSON\n10 Jan, 9:32 am',
     { booking_count: 12, format: 'json' },
   ],
-  ['AIR_0412.txt · Amadeus · 10 Jan, 9:32 am', { booking_count: 0, pnr: null }],
+  ['AIR_0412.txt · Amadeus\n10 Jan, 9:32 am', { booking_count: 0, pnr: null }],
   [
     '10 Jan, 9:32 am',
     { booking_count: 0, pnr: null, format: null, file_name: '' },
   ],
-] as const)('an origin reads "%s"', (expected, overrides) => {
+] as const)('an origin reads %j', (expected, overrides) => {
   expect(describeOrigin(buildImportLog(overrides), '2027-01-10')).toBe(
     expected,
   );

@@ -42,6 +42,7 @@ async function fillInvitation() {
 test.each([
   ['Not joined yet', { invitation_status: 'pending' }],
   ['Invitation expired', { invitation_status: 'expired' }],
+  ['Email not sent', { invitation_status: 'undelivered' }],
   ['Deactivated', { invitation_status: 'expired', active: false }],
 ] as const)('a row shows the status "%s"', async (label, overrides) => {
   await openTeam(buildTeamMember(overrides));
@@ -134,28 +135,28 @@ test('saving keeps the PCC limit that another administrator has set meanwhile', 
   });
 });
 
-test('unsaved PCC choices survive a change by another administrator', async () => {
-  const { api } = await openMember(
-    buildTeamMember({ pcc_codes: ['BOM3C4D', 'DEL1A2B'] }),
-  );
-  await press(/DEL1A2B/, 'checkbox');
-  api.respond('GET /users', [
-    buildTeamMember({
+test.each([
+  { savedCodes: ['BOM3C4D', 'DEL1A2B'], expectedCodes: ['BOM3C4D'] },
+  { savedCodes: ['BOM3C4D'], expectedCodes: ['DEL1A2B', 'BOM3C4D'] },
+])(
+  'the unsaved choice $expectedCodes survives a rename by another administrator',
+  async ({ savedCodes, expectedCodes }) => {
+    const member = buildTeamMember({ pcc_codes: savedCodes });
+    const { api } = await openMember(member);
+    await press(/DEL1A2B/, 'checkbox');
+    api.respond('GET /users', [{ ...member, display_name: 'Arjun K Mehta' }]);
+    await sendLiveMessage('account');
+
+    await press('Back');
+    await press('Keep editing');
+    await press('Save');
+
+    expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({
       display_name: 'Arjun K Mehta',
-      pcc_codes: ['BOM3C4D', 'DEL1A2B'],
-    }),
-  ]);
-  await sendLiveMessage('account');
-
-  await press('Back');
-  await press('Keep editing');
-  await press('Save');
-
-  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({
-    display_name: 'Arjun K Mehta',
-    pcc_codes: ['BOM3C4D'],
-  });
-});
+      pcc_codes: expectedCodes,
+    });
+  },
+);
 
 test("deactivating does not save the form's changes", async () => {
   const { api } = await openMember();
