@@ -69,6 +69,8 @@ export function Screen({
         {scrollable ? (
           <ScrollView
             ref={scrollRef}
+            // A hardware keyboard can then scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
   ErrorNotice,
   QueryState,
   Sheet,
@@ -23,6 +22,7 @@ import { normalizeLine } from '../../../utils/fieldRules';
 import { parseMarkup } from '../../../utils/markupRules';
 import { formatPassengerName } from '../../../utils/passengerNames';
 import { OverrideFields, type OverrideValues } from './OverrideFields';
+import { ResetConfirmation } from './ResetConfirmation';
 
 interface OverrideSheetProps {
   /** Undefined offline, when the form keeps its input and the passenger's data is cleared. */
@@ -87,15 +87,28 @@ export function OverrideSheet({
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={saveOverride.error} />
-          <Button
-            label={t('common.save')}
-            busy={saveOverride.isPending}
-            disabled={!isReady}
-            onPress={form.formState.isDirty ? submit : onClose}
+        override && isConfirmingReset ? (
+          <ResetConfirmation
+            busy={deleteOverride.isPending}
+            error={deleteOverride.error}
+            onConfirm={() =>
+              deleteOverride.mutate(override.id, {
+                onSuccess: () => finish(t('ticketDetail.override.wasReset')),
+              })
+            }
+            onCancel={() => setIsConfirmingReset(false)}
           />
-        </>
+        ) : (
+          <>
+            <ErrorNotice error={saveOverride.error} />
+            <Button
+              label={t('common.save')}
+              busy={saveOverride.isPending}
+              disabled={!isReady}
+              onPress={form.formState.isDirty ? submit : onClose}
+            />
+          </>
+        )
       }
     >
       <QueryState
@@ -111,31 +124,14 @@ export function OverrideSheet({
           />
         )}
       </QueryState>
-      {override && (
-        <>
-          <Button
-            variant="text"
-            icon="restore"
-            label={t('ticketDetail.override.reset')}
-            disabled={saveOverride.isPending}
-            onPress={() => setIsConfirmingReset(true)}
-          />
-          <ConfirmDialog
-            destructive
-            visible={isConfirmingReset}
-            title={t('ticketDetail.override.resetTitle')}
-            message={t('ticketDetail.override.resetMessage')}
-            confirmLabel={t('ticketDetail.override.resetConfirm')}
-            busy={deleteOverride.isPending}
-            error={deleteOverride.error}
-            onConfirm={() =>
-              deleteOverride.mutate(override.id, {
-                onSuccess: () => finish(t('ticketDetail.override.wasReset')),
-              })
-            }
-            onCancel={() => setIsConfirmingReset(false)}
-          />
-        </>
+      {override && !isConfirmingReset && (
+        <Button
+          variant="text"
+          icon="restore"
+          label={t('ticketDetail.override.reset')}
+          disabled={saveOverride.isPending}
+          onPress={() => setIsConfirmingReset(true)}
+        />
       )}
     </Sheet>
   );
