@@ -18,6 +18,7 @@ interface FormScreenProps {
   /** A failure that belongs to no field. */
   error: Error | null;
   onSubmit: () => void;
+  submitDisabled?: boolean;
   submitLabel?: string;
   submitIcon?: IconName;
   children: ReactNode;
@@ -30,6 +31,7 @@ export function FormScreen({
   mutation: { isPending, isSuccess },
   error,
   onSubmit,
+  submitDisabled = false,
   submitLabel,
   submitIcon,
   children,
@@ -61,7 +63,7 @@ export function FormScreen({
           icon={submitIcon}
           label={submitLabel ?? t('common.save')}
           busy={isPending}
-          disabled={!isOnline || isSuccess}
+          disabled={!isOnline || isSuccess || submitDisabled}
           onPress={onSubmit}
           style={styles.submit}
         />

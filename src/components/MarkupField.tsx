@@ -1,11 +1,12 @@
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { type MarkupUnit, validateMarkup } from '../utils/markupRules';
 import { getCurrencySymbol } from '../utils/money';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** A service fee as typed, after the symbol of its `unit`, which is undefined until it is known. */
+/** A service fee as typed, with the symbol of its `unit`, which is undefined until it is known. */
 export function MarkupField<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
@@ -17,9 +18,20 @@ export function MarkupField<
     <TextField
       inputMode="decimal"
       leading={
-        unit && (
+        unit?.type === 'fixed' && (
           <Text variant="title" color="secondaryText">
-            {unit.type === 'percent' ? '%' : getCurrencySymbol(unit.currency)}
+            {getCurrencySymbol(unit.currency)}
+          </Text>
+        )
+      }
+      trailing={
+        unit?.type === 'percent' && (
+          <Text
+            variant="title"
+            color="secondaryText"
+            style={styles.percentSign}
+          >
+            %
           </Text>
         )
       }
@@ -28,3 +40,7 @@ export function MarkupField<
     />
   );
 }
+
+const styles = StyleSheet.create({
+  percentSign: { paddingHorizontal: 12 },
+});

@@ -4,6 +4,7 @@ export { Card, Divider, RowGroup } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { Avatar, IconCircle } from './Circle';
 export { ConfirmDialog } from './ConfirmDialog';
+export { FieldCard } from './FieldCard';
 export { FieldError } from './FieldError';
 export { FormScreen } from './FormScreen';
 export { PageHeading, Section } from './Headings';

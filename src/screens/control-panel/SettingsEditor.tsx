@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useMe } from '../../hooks/useMe';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useRejectedEmail, useSubmit } from '../../hooks/useSubmit';
 import { useIsUploading } from '../../hooks/useUploads';
 import { isFieldRejected } from '../../services/api/errors';
 import type { AgencySettings } from '../../services/api/types';
@@ -66,14 +66,13 @@ export function SettingsEditor({ settings }: { settings: AgencySettings }) {
     revealFirstError,
   );
 
-  // The server checks an email address more strictly than the form does.
+  const formError = useRejectedEmail(form, editor.error, 'texts.email');
   const isEmailRejected = isFieldRejected(editor.error, 'texts.email');
   useEffect(() => {
     if (isEmailRejected) {
-      form.setError('texts.email', { message: t('common.emailInvalid') });
       revealField('texts.email');
     }
-  }, [isEmailRejected, form, revealField, t]);
+  }, [isEmailRejected, revealField]);
 
   const openSample = form.handleSubmit(
     values =>
@@ -91,7 +90,7 @@ export function SettingsEditor({ settings }: { settings: AgencySettings }) {
           <SaveBar
             form={form}
             isSaving={isSaving}
-            error={conflict || isEmailRejected ? null : editor.error}
+            error={conflict ? null : formError}
             onSave={saveForm}
             onDiscard={editor.discardChanges}
           />

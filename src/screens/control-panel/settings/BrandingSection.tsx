@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '../../../components';
-import { FieldCard } from '../FieldCard';
+import { FieldCard, Section } from '../../../components';
 import { ImageField } from '../images/ImageField';
 import { BrandColorField } from './BrandColorField';
 import { type FormProps, SettingsTextField, ToggleRow } from './fields';

@@ -2,10 +2,15 @@ import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, Section, SegmentedControl, Text } from '../../../components';
+import {
+  FieldCard,
+  RowGroup,
+  Section,
+  SegmentedControl,
+  Text,
+} from '../../../components';
 import type { ClassDisplay, Toggles } from '../../../services/api/types';
 import { formatTravelClass } from '../../../utils/travelLabels';
-import { FieldCard } from '../FieldCard';
 import { type FormProps, ToggleRow } from './fields';
 
 const CLASS_DISPLAYS: ClassDisplay[] = ['rbd', 'cabin', 'both'];

@@ -3,14 +3,18 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MarkupField, Section, SegmentedControl } from '../../../components';
+import {
+  FieldCard,
+  MarkupField,
+  Section,
+  SegmentedControl,
+} from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import {
   formatMarkup,
   getMaxMarkup,
   type MarkupUnit,
 } from '../../../utils/markupRules';
-import { FieldCard } from '../FieldCard';
 import { FeeExample } from './FeeExample';
 import { type FormProps, SettingsTextField, ToggleRow } from './fields';
 

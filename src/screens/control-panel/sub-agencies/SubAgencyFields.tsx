@@ -1,14 +1,13 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EmailField, TextField } from '../../../components';
+import { EmailField, FieldCard, TextField } from '../../../components';
 import type { SubAgencyUpdate } from '../../../services/api/types';
 import {
   MAX_TEXT_LENGTH,
   requireText,
   validateOptionalEmail,
 } from '../../../utils/fieldRules';
-import { FieldCard } from '../FieldCard';
 
 type TextFieldName = Exclude<keyof SubAgencyUpdate, 'logo_url'>;
 

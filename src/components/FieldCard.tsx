@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { Card } from './Card';
 
 interface FieldCardProps {
   /** A row above the fields, such as the switch that prints them. */
