@@ -6,7 +6,8 @@ from sqlalchemy import insert, inspect, select
 
 from farefold.agencies.models import PccRow
 from farefold.database import Database, open_migration_connection
-from farefold.migrations.runner import has_pending_migrations, migrate_database
+from farefold.migrations.runner import migrate_database
+from farefold.migrations.status import has_pending_migrations
 from farefold.orm import Base
 from farefold.users.models import UserPccRow
 from tests import factories

@@ -11,6 +11,7 @@ from starlette.types import ASGIApp
 from farefold.agencies.pcc_router import router as pccs_router
 from farefold.agencies.router import router as agencies_router
 from farefold.agencies.sub_agency_router import router as sub_agencies_router
+from farefold.allocator import configure_allocator
 from farefold.auth.router import router as auth_router
 from farefold.capacity import PayloadBudget, WriteLimit
 from farefold.config import ServerConfig
@@ -74,19 +75,20 @@ def create_api() -> FastAPI:
     )
     add_error_handlers(app)
     for router in ROUTERS:
-        write_limits = [Depends(WriteLimit(), scope="function")] if _has_writes(router) else []
+        write_limits = [Depends(WriteLimit(), scope="function")] if has_writes(router) else []
         app.include_router(router, dependencies=write_limits)
     return app
 
 
 def create_app(config: ServerConfig | None = None) -> FastAPI:
+    configure_allocator()
     app = create_api()
     app.state.config = config or ServerConfig()
     app.state.database = Database(app.state.config.database_url)
     return app
 
 
-def _has_writes(router: APIRouter) -> bool:
+def has_writes(router: APIRouter) -> bool:
     return any(isinstance(route, APIRoute) and route.methods != {"GET"} for route in router.routes)
 
 

@@ -21,7 +21,6 @@ from farefold.config import DatabaseConfig, ServerConfig
 from farefold.fields import describe_validation_errors
 from farefold.imports.commands import run_import_file, run_parse_file
 from farefold.logs import LOG_CONFIG
-from farefold.migrations.runner import migrate_database
 
 GRACEFUL_SHUTDOWN_SECONDS = 20
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -40,6 +39,9 @@ cli.command("parse-file")(run_parse_file)
 @report_errors()
 def run_migrate() -> None:
     """Apply the migrations, and refresh the airport and FAQ data."""
+    # Imported here, so that `serve` does not keep Alembic in memory.
+    from farefold.migrations.runner import migrate_database
+
     migrate_database(load_config(DatabaseConfig).database_url)
     typer.echo("The database is up to date.")
 

@@ -5,14 +5,13 @@ from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
-from alembic.util import CommandError
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from farefold.config import DatabaseConfig
 from farefold.database import Database
 from farefold.errors import FarefoldError
-from farefold.migrations.runner import has_pending_migrations
+from farefold.migrations.status import has_pending_migrations
 
 ConfigType = TypeVar("ConfigType", bound=DatabaseConfig)
 
@@ -31,8 +30,6 @@ def report_errors() -> Iterator[None]:
         exit_with_error(error.detail)
     except DBAPIError as error:
         exit_with_error(f"cannot use the database in FAREFOLD_DATABASE_URL: {error.orig}")
-    except CommandError as error:
-        exit_with_error(f"cannot migrate the database; was it used by a newer version? {error}")
     except OSError as error:
         exit_with_error(str(error))
 

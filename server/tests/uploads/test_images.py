@@ -41,10 +41,19 @@ def test_other_content_is_refused(content):
         normalize_image(content)
 
 
-@pytest.mark.parametrize("side_pixels", [1441, 14000])
+@pytest.mark.parametrize("side_pixels", [1201, 14000])
 def test_small_file_with_too_many_pixels_is_refused(side_pixels):
-    with pytest.raises(InvalidFileError, match="more than 2073600 pixels"):
+    with pytest.raises(InvalidFileError, match="more than 1440000 pixels"):
         normalize_image(encode_image(Image.new("1", (side_pixels, side_pixels))))
+
+
+def test_small_file_with_too_much_text_is_refused():
+    text_chunks = PngImagePlugin.PngInfo()
+    for index in range(5):
+        text_chunks.add_text(f"Comment {index}", " " * 1_000_000, zip=True)
+
+    with pytest.raises(InvalidFileError):
+        normalize_image(encode_image(pnginfo=text_chunks))
 
 
 def test_multi_picture_jpeg_is_stored_as_jpeg():

@@ -18,7 +18,7 @@ from farefold.imports.parsers import parse_file
 from farefold.imports.schemas import ImportOutcome, ImportResult
 from farefold.imports.service import import_file
 
-BATCHES_PER_PROGRESS_LINE = 10
+BATCHES_PER_PROGRESS_LINE = 20
 
 
 @report_errors()

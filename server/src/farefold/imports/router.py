@@ -73,8 +73,8 @@ async def _receive_file(request: Request) -> BytesIO:
                 file.write(chunk)
     except (TimeoutError, ClientDisconnect) as error:
         raise UnavailableError("the body was not received in time") from error
-    file.seek(0)
-    return file
+    # A BytesIO that is created from bytes returns them from read() without a copy.
+    return BytesIO(file.getvalue())
 
 
 @router.get("/imports")

@@ -20,9 +20,9 @@ from farefold.imports.parsers import detect_format, parse_file
 from farefold.imports.schemas import ImportResult
 from farefold.live.changes import record_change
 
-EVENTS_PER_BATCH = 500
+EVENTS_PER_BATCH = 250
 # Passengers, coupons and segments. A batch of group bookings reaches this limit first.
-ITEMS_PER_BATCH = 3000
+ITEMS_PER_BATCH = 1500
 DIGEST_CHUNK_BYTES = 1024 * 1024
 
 

@@ -4,16 +4,19 @@ from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from farefold.errors import InvalidFileError
 
 # Pillow holds up to four copies of the pixels, at 4 bytes each.
-MAX_PIXEL_COUNT = 1920 * 1080
+MAX_PIXEL_COUNT = 1600 * 900
 MAX_DECODED_BYTES = MAX_PIXEL_COUNT * 4
 MAX_STORED_SIDE_PIXELS = 1600
 MAX_STORED_BYTES = 500_000
 JPEG_QUALITY = 88
+
+# By default, the compressed text chunks of a small PNG can expand to 64 MB.
+PngImagePlugin.MAX_TEXT_MEMORY = 4 * 1024 * 1024
 
 
 @dataclass(frozen=True)
@@ -45,6 +48,7 @@ def normalize_image(content: bytes) -> EncodedImage:
 def _decode_pixels(source: Image.Image) -> Image.Image:
     orientation = source.getexif().get(ExifTags.Base.Orientation)
     image = _convert_to_srgb(source)
+    source.close()
     # exif_transpose rewrites the other EXIF tags and fails on a malformed one, so they go first.
     image.info.clear()
     image.getexif()[ExifTags.Base.Orientation] = orientation
