@@ -5,6 +5,7 @@ import subprocess
 import sys
 import time
 from contextlib import contextmanager, suppress
+from dataclasses import dataclass
 
 import httpx2
 from typer.testing import CliRunner
@@ -14,7 +15,7 @@ from tests import factories
 from tests.accounts import PASSWORD
 from tests.smtp_sink import find_free_port
 
-STARTUP_TIMEOUT_SECONDS = 120
+TIMEOUT_SECONDS = 120
 ADMIN_EMAIL = "priya@agency.example"
 
 
@@ -45,31 +46,57 @@ def run_create_agency(database_url, admin_email=ADMIN_EMAIL, stdin=f"{PASSWORD}\
     )
 
 
+@dataclass(frozen=True)
+class Server:
+    process: subprocess.Popen
+    client: httpx2.Client
+
+
+def create_client(base_url):
+    # The server closes an idle connection after 5 s, and a request at that moment would fail.
+    limits = httpx2.Limits(keepalive_expiry=1)
+    # Without TLS, `verify=False` only avoids loading the certificate store for each client.
+    return httpx2.Client(
+        base_url=base_url, timeout=TIMEOUT_SECONDS, limits=limits, trust_env=False, verify=False
+    )
+
+
 @contextmanager
-def run_server(database_url, log_path, *arguments, **settings):
-    """Yield a client of a `farefold serve` process that writes its output to `log_path`."""
+def start_server(database_url, log_path, *arguments, **settings):
+    """Yield a healthy `farefold serve` process that appends its output to `log_path`."""
     port = find_free_port()
     command = [sys.executable, "-m", "farefold", "serve", "--port", str(port), *arguments]
     environment = {**os.environ, **create_environment(database_url, **settings)}
     with (
-        log_path.open("w") as log_file,
+        log_path.open("a") as log_file,
         subprocess.Popen(command, env=environment, stdout=log_file, stderr=log_file) as process,
     ):
         try:
-            with httpx2.Client(
-                base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False
-            ) as client:
-                _wait_until_healthy(client, process, log_path)
-                yield client
+            with create_client(f"http://127.0.0.1:{port}") as client:
+                wait_until(lambda: process.poll() is not None or _is_healthy(client))
+                if process.poll() is not None:
+                    raise RuntimeError(f"the server did not start:\n{log_path.read_text()}")
+                yield Server(process, client)
         finally:
             process.terminate()
 
 
-def _wait_until_healthy(client, process, log_path):
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        with suppress(httpx2.TransportError):
-            client.get("/health").raise_for_status()
-            return
+@contextmanager
+def run_server(database_url, log_path, *arguments, **settings):
+    """Yield the client of `start_server`."""
+    with start_server(database_url, log_path, *arguments, **settings) as server:
+        yield server.client
+
+
+def wait_until(is_satisfied):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not is_satisfied():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"the condition was not met within {TIMEOUT_SECONDS} s")
         time.sleep(0.1)
-    raise RuntimeError(f"the server did not start:\n{log_path.read_text()}")
+
+
+def _is_healthy(client):
+    with suppress(httpx2.TransportError):
+        return client.get("/health").raise_for_status().is_success
+    return False

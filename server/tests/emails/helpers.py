@@ -8,6 +8,10 @@ from tests.ticket_factories import TICKET_NUMBER
 PDF = b"%PDF-1.4\n1 0 obj\n<< /Type /Catalog >>\nendobj\ntrailer\n<< /Root 1 0 R >>\n%%EOF\n"
 
 
+def build_pdf(byte_count):
+    return b"%PDF-1.4\n" + PDF.rjust(byte_count - len(b"%PDF-1.4\n"))
+
+
 def post_email(client, user, ticket_id, *, pdfs=(("AB12CD.pdf", PDF),), key=None, **fields):
     return client.post(
         "/email",

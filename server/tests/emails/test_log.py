@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import exc
 
 from farefold import clock
 from farefold.emails import delivery
@@ -144,6 +145,22 @@ def test_slow_delivery_renews_its_lease(client, agent, ticket_id, smtp_sink, mon
     email_id = post_email(client, agent, ticket_id).json()["id"]
 
     assert renewed_ids == {email_id}
+
+
+def test_outcome_is_stored_after_a_database_timeout(client, agent, ticket_id, monkeypatch):
+    errors = [exc.TimeoutError()]
+
+    def fail_once(*arguments):
+        if errors:
+            raise errors.pop()
+        finish_email(*arguments)
+
+    monkeypatch.setattr(delivery, "OUTCOME_RETRY_SECONDS", 0)
+    monkeypatch.setattr(delivery, "finish_email", fail_once)
+
+    email_id = post_email(client, agent, ticket_id).json()["id"]
+
+    assert get_outcome(client, agent, email_id) == ("sent", None)
 
 
 @pytest.mark.usefixtures("_reach_hourly_limit")

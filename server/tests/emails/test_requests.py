@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.emails.helpers import PDF, list_parts, post_email
+from tests.emails.helpers import PDF, build_pdf, list_parts, post_email
 from tests.factories import create_user
 from tests.ticket_factories import TICKET_NUMBER, report_status
 
@@ -16,10 +16,6 @@ def get_error(response):
 def post_concurrently(request_count, *arguments, **fields):
     with ThreadPoolExecutor(request_count) as executor:
         return list(executor.map(lambda _: post_email(*arguments, **fields), range(request_count)))
-
-
-def build_pdf(byte_count):
-    return b"%PDF-1.4\n" + PDF.rjust(byte_count - len(b"%PDF-1.4\n"))
 
 
 def test_recipient_gets_each_pdf_unchanged(receive_email):
