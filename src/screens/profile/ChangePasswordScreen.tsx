@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  FieldCard,
   FormScreen,
   NewPasswordField,
   PageHeading,
@@ -11,7 +12,6 @@ import {
 import { useChangePassword } from '../../hooks/useAuth';
 import { useServerErrors, useSubmit } from '../../hooks/useSubmit';
 import type { ChangePasswordRequest } from '../../services/api/types';
-import { FieldCard } from './FieldCard';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();

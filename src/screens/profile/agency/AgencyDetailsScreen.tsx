@@ -2,6 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  FieldCard,
   FormScreen,
   Notice,
   Section,
@@ -12,7 +13,6 @@ import {
 import { useUpdateAgency } from '../../../hooks/useAgency';
 import { useMe } from '../../../hooks/useMe';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { FieldCard } from '../FieldCard';
 import {
   normalizeIdentifier,
   validateOptionalGstin,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Section, Text } from '../../../components';
+import { Avatar, FieldCard, Section, Text } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
-import { FieldCard } from '../FieldCard';
 
 const STEPS = [
   'requestFiles',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ErrorNotice,
+  FieldCard,
   Section,
   SegmentedControl,
   Text,
@@ -11,7 +12,6 @@ import { useUpdateAgency } from '../../../hooks/useAgency';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useMe } from '../../../hooks/useMe';
 import type { Agency } from '../../../services/api/types';
-import { FieldCard } from '../FieldCard';
 
 type MirTimeZone = Agency['mir_time_zone'];
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   EmailField,
+  FieldCard,
   FormScreen,
   Section,
   useSnackbar,
@@ -17,7 +18,6 @@ import {
 import { useInviteUser } from '../../../hooks/useUsers';
 import type { SubAgency } from '../../../services/api/types';
 import { validateEmail } from '../../../utils/fieldRules';
-import { FieldCard } from '../FieldCard';
 import { buildAssignment, buildInvitationValues } from './memberForm';
 import { NameField } from './NameField';
 import { PccAccessSection } from './PccAccessSection';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ChoiceRow,
+  FieldCard,
   FieldError,
   RowGroup,
   Section,
@@ -12,7 +13,6 @@ import {
   useSnackbar,
 } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
-import { FieldCard } from '../FieldCard';
 import {
   buildAssignment,
   isRestricted,

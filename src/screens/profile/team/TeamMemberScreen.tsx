@@ -1,14 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useSnackbar } from '../../../components';
+import { FieldCard, FormScreen, useSnackbar } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import { useSubAgencies } from '../../../hooks/useSubAgencies';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useUpdateUser, useUsers } from '../../../hooks/useUsers';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { SubAgency, TeamMember } from '../../../services/api/types';
-import { FieldCard } from '../FieldCard';
 import { Identity } from '../Identity';
 import { DeactivateButton } from './DeactivateButton';
 import { InvitationPrompt } from './InvitationPrompt';
