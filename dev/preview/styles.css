@@ -44,3 +44,11 @@ textarea {
 [style*='system-ui'] {
   font-family: Roboto, sans-serif !important;
 }
+
+/*
+ * A phone detaches inactive tabs. A browser stacks them behind the active one, where their controls
+ * stay focusable. `display: none` would lose the scroll position of their lists.
+ */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
