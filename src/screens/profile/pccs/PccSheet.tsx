@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
   ErrorNotice,
   Notice,
   Sheet,
+  Text,
   useSnackbar,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
@@ -31,6 +31,41 @@ export function PccSheet({ pcc: { id, code, label }, onClose }: PccSheetProps) {
   function closeWithMessage(outcome: 'defaultSet' | 'removed') {
     onClose();
     showSnackbar(t(`profile.pccs.${outcome}`, { code }));
+  }
+
+  if (isConfirmingRemoval) {
+    return (
+      <Sheet
+        visible
+        title={t('profile.pccs.removeTitle', { code })}
+        subtitle={label}
+        onClose={onClose}
+        footer={
+          <>
+            <Button
+              variant="danger"
+              label={t('profile.pccs.removeConfirm')}
+              busy={removePcc.isPending}
+              disabled={!isOnline}
+              onPress={() =>
+                removePcc.mutate(id, {
+                  onSuccess: () => closeWithMessage('removed'),
+                })
+              }
+            />
+            <Button
+              variant="text"
+              label={t('common.cancel')}
+              disabled={removePcc.isPending}
+              onPress={() => setIsConfirmingRemoval(false)}
+            />
+          </>
+        }
+      >
+        <Text>{t('profile.pccs.removeMessage')}</Text>
+        <ErrorNotice error={removePcc.error} />
+      </Sheet>
+    );
   }
 
   return (
@@ -60,20 +95,6 @@ export function PccSheet({ pcc: { id, code, label }, onClose }: PccSheetProps) {
           removePcc.reset();
           setIsConfirmingRemoval(true);
         }}
-      />
-      <ConfirmDialog
-        destructive
-        visible={isConfirmingRemoval}
-        icon="trash-can-outline"
-        title={t('profile.pccs.removeTitle', { code })}
-        message={t('profile.pccs.removeMessage')}
-        confirmLabel={t('profile.pccs.removeConfirm')}
-        busy={removePcc.isPending}
-        error={removePcc.error}
-        onConfirm={() =>
-          removePcc.mutate(id, { onSuccess: () => closeWithMessage('removed') })
-        }
-        onCancel={() => setIsConfirmingRemoval(false)}
       />
     </Sheet>
   );

@@ -81,7 +81,7 @@ test('a PCC is removed only after the confirmation', async () => {
   );
 });
 
-test('a failed removal is explained in the dialog', async () => {
+test('a failed removal is explained', async () => {
   const { api } = await openProfile();
   api.fail('DELETE /pccs/{pcc_id}', 'timeout');
   await press(/BOM3C4D/);
