@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,25 +11,26 @@ import type { IconName } from './Icon';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
 
-interface ConfirmDialogProps {
-  visible: boolean;
+export interface DialogQuestion {
   title: string;
   message: string;
   confirmLabel: string;
-  onConfirm: () => void;
-  onCancel: () => void;
   cancelLabel?: string;
   icon?: IconName;
   destructive?: boolean;
+}
+
+interface DialogOverlayProps extends DialogQuestion {
+  onConfirm: () => void;
+  onCancel: () => void;
   busy?: boolean;
   error?: Error | null;
   /** Further buttons, between the confirm and cancel buttons. */
   children?: ReactNode;
 }
 
-/** Above a `Sheet`, render the dialog inside it: iOS presents only nested modals together. */
-export function ConfirmDialog({
-  visible,
+/** Covers the modal that it is rendered in. */
+export function DialogOverlay({
   title,
   message,
   confirmLabel,
@@ -41,9 +42,65 @@ export function ConfirmDialog({
   busy = false,
   error = null,
   children,
-}: ConfirmDialogProps) {
+}: DialogOverlayProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return (
+    <Animated.View
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+    >
+      <SafeAreaView style={styles.frame}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          contentContainerStyle={styles.content}
+        >
+          {icon && (
+            <IconCircle
+              icon={icon}
+              size={48}
+              tone={destructive ? 'error' : 'primary'}
+            />
+          )}
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
+          <Text color="secondaryText" style={styles.message}>
+            {message}
+          </Text>
+          <ErrorNotice error={error} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            busy={busy}
+            onPress={onConfirm}
+          />
+          {children}
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="text"
+            disabled={busy}
+            onPress={onCancel}
+          />
+        </ScrollView>
+      </SafeAreaView>
+    </Animated.View>
+  );
+}
+
+/**
+ * Never render it inside a `Sheet`: when nested modals close together, iOS can leave the outer one
+ * presented, and it then blocks every touch.
+ */
+export function ConfirmDialog({
+  visible,
+  ...props
+}: DialogOverlayProps & { visible: boolean }) {
   if (!visible) {
     return null;
   }
@@ -52,55 +109,15 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => !busy && onCancel()}
+      aria-label={props.title}
+      onRequestClose={() => !props.busy && props.onCancel()}
     >
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-      >
-        <SafeAreaView style={styles.frame}>
-          <ScrollView
-            bounces={false}
-            style={[styles.dialog, { backgroundColor: colors.surface }]}
-            contentContainerStyle={styles.content}
-          >
-            {icon && (
-              <IconCircle
-                icon={icon}
-                size={48}
-                tone={destructive ? 'error' : 'primary'}
-              />
-            )}
-            <Text role="heading" variant="section">
-              {title}
-            </Text>
-            <Text color="secondaryText" style={styles.message}>
-              {message}
-            </Text>
-            <ErrorNotice error={error} />
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              busy={busy}
-              onPress={onConfirm}
-            />
-            {children}
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="text"
-              disabled={busy}
-              onPress={onCancel}
-            />
-          </ScrollView>
-        </SafeAreaView>
-      </Animated.View>
+      <DialogOverlay {...props} />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1 },
   frame: {
     flex: 1,
     alignItems: 'center',

@@ -16,10 +16,11 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
+import { DialogOverlay, type DialogQuestion } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
-import { DiscardDialog } from './UnsavedChangesGuard';
+import { getDiscardQuestion } from './UnsavedChangesGuard';
 
 interface SheetProps {
   visible: boolean;
@@ -28,6 +29,8 @@ interface SheetProps {
   onClose: () => void;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
+  /** Replaces the question about discarding changes. */
+  closeQuestion?: DialogQuestion;
   /** Set to false for rows, which bring their own margin. */
   padded?: boolean;
   /** Stays in view below the scrolling content and above the keyboard. */
@@ -41,6 +44,7 @@ export function Sheet({
   subtitle,
   onClose,
   hasUnsavedChanges = false,
+  closeQuestion = getDiscardQuestion(),
   padded = true,
   footer,
   children,
@@ -52,6 +56,7 @@ export function Sheet({
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const requestClose = () =>
     hasUnsavedChanges ? setIsAskingToDiscard(true) : onClose();
+  const keepOpen = () => setIsAskingToDiscard(false);
 
   if (!visible) {
     return null;
@@ -62,13 +67,14 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={requestClose}
+      onRequestClose={isAskingToDiscard ? keepOpen : requestClose}
     >
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView
+        aria-hidden={isAskingToDiscard}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.frame}
@@ -115,14 +121,16 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      <DiscardDialog
-        visible={isAskingToDiscard}
-        onDiscard={() => {
-          setIsAskingToDiscard(false);
-          onClose();
-        }}
-        onCancel={() => setIsAskingToDiscard(false)}
-      />
+      {isAskingToDiscard && (
+        <DialogOverlay
+          {...closeQuestion}
+          onConfirm={() => {
+            setIsAskingToDiscard(false);
+            onClose();
+          }}
+          onCancel={keepOpen}
+        />
+      )}
     </Modal>
   );
 }

@@ -4,9 +4,19 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { i18n } from '../i18n';
+import { ConfirmDialog, type DialogQuestion } from './ConfirmDialog';
+
+export function getDiscardQuestion(): DialogQuestion {
+  return {
+    destructive: true,
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+  };
+}
 
 interface DiscardDialogProps {
   visible: boolean;
@@ -19,15 +29,10 @@ export function DiscardDialog({
   onDiscard,
   onCancel,
 }: DiscardDialogProps) {
-  const { t } = useTranslation();
   return (
     <ConfirmDialog
-      destructive
+      {...getDiscardQuestion()}
       visible={visible}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
       onConfirm={onDiscard}
       onCancel={onCancel}
     />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { press, renderComponent } from '../../../dev/testing';
 import { Sheet, Text } from '..';
@@ -46,4 +47,21 @@ test('Discard closes a changed sheet', async () => {
   await press('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the question opens no second modal', async () => {
+  await renderSheet({ hasUnsavedChanges: true });
+
+  await press('Close');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test("Android's back button dismisses the question", async () => {
+  await renderSheet({ hasUnsavedChanges: true });
+  await press('Close');
+
+  fireEvent(screen.getByText('Discard your changes?'), 'requestClose');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
   ErrorNotice,
   Notice,
   Sheet,
@@ -28,7 +26,6 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
   const isOnline = useIsOnline();
   const { sharing } = useDeviceServices();
   const createKey = useCreateImportKey();
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const form = useForm<ImportKeyCreate>({ defaultValues: { label: '' } });
   const submit = useSubmit(form, ({ label }) =>
     createKey.mutateAsync({ label: normalizeLine(label) }),
@@ -41,7 +38,14 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
         visible
         title={t('imports.keys.createdTitle')}
         subtitle={label}
-        onClose={() => setIsConfirmingClose(true)}
+        hasUnsavedChanges
+        closeQuestion={{
+          title: t('imports.keys.closeTitle'),
+          message: t('imports.keys.closeMessage'),
+          confirmLabel: t('imports.keys.closeConfirm'),
+          cancelLabel: t('imports.keys.closeCancel'),
+        }}
+        onClose={onClose}
         footer={
           <>
             <Button
@@ -55,15 +59,6 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
       >
         <CodeBlock text={key} />
         <Notice tone="warning" message={t('imports.keys.shownOnce')} />
-        <ConfirmDialog
-          visible={isConfirmingClose}
-          title={t('imports.keys.closeTitle')}
-          message={t('imports.keys.closeMessage')}
-          confirmLabel={t('imports.keys.closeConfirm')}
-          cancelLabel={t('imports.keys.closeCancel')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
       </Sheet>
     );
   }
