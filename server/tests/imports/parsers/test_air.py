@@ -257,7 +257,7 @@ def test_ssr_email_is_unescaped_and_loses_its_language():
     assert parse_passenger(record)["email"] == "a-b_c@mail.example"
 
 
-@pytest.mark.parametrize("marker", ["E-", "E ", "N-E+"])
+@pytest.mark.parametrize("marker", ["E-", "E ", "N-E+", "DEL E-"])
 def test_email_is_read_from_the_contacts(marker):
     contacts = find_line(INTERNATIONAL, "I-").replace("//E-", f"//{marker}")
 

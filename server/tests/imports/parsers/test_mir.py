@@ -261,3 +261,17 @@ def test_meal_for_all_passengers_leaves_out_the_infant():
     ticket = parse_ticket(replace_text(FAMILY, "A220101", "A200100SSRAVMLHKFT:\n\nA220101"))
 
     assert [each["coupons"][0]["meal"] for each in ticket["passengers"]] == ["AVML", "AVML", None]
+
+
+def test_exchange_for_a_cheaper_ticket_collects_nothing():
+    record = replace_text(EXCHANGE, "INR000000004200", "INR000000009900")
+
+    assert parse_fare(record)["total"] == "0.00"
+
+
+def test_record_of_its_stated_size_needs_no_final_blank_line():
+    record = truncate_before(ONE_WAY, "A24").rstrip()
+
+    ticket = parse_ticket(overwrite_field(record, "T51", 10, f"{len(record) + 3:05}"))
+
+    assert ticket["passengers"][0]["coupons"] == parse_passenger(ONE_WAY)["coupons"]

@@ -17,7 +17,7 @@ TICKET_NUMBER_PATTERN = r"(?P<prefix>\d{3})-(?P<serial>\d{10})(?:-(?P<suffix>\d\
 ORIGINAL_TICKET_NUMBER = re.compile(r"(\d{3})-?(\d{10})")
 CONJUNCTION_SUFFIX_MODULUS = 100
 NAME_GROUP = re.compile(r"\(([^()]*)\)")
-CONTACT_EMAIL = re.compile(r"(?:N-E\+|E[- ])(.+)")
+CONTACT_EMAIL = re.compile(r"(?:^| )(?:N-E\+|E[- ]) *(\S+@\S+)")
 RESERVED_SEAT = re.compile(r"/S(\w+)\.\w?")
 EMAIL_SSR_CODE = "CTCE"
 
@@ -147,7 +147,7 @@ def _find_email(name_line: Line, requests: list[AssociatedLine]) -> str | None:
     contact_emails = [
         match_email(match[1])
         for contact in contacts
-        if (match := CONTACT_EMAIL.match(contact.strip()))
+        if (match := CONTACT_EMAIL.search(contact))
     ]
     return next(filter(None, ssr_emails + contact_emails), None)
 

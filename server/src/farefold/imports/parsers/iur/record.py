@@ -70,7 +70,8 @@ def read_record(lines: list[Line]) -> Record:
 
 
 def read_item_numbers(line: Line) -> list[str]:
-    return [part.text for part in line.split_fixed_width(layout.ITEM_NUMBER_WIDTH) if part.text]
+    parts = line.split_fixed_width(layout.ITEM_NUMBER_WIDTH)
+    return [part.text for part in parts if not part.is_blank()]
 
 
 def is_air_segment(line: Line) -> bool:

@@ -34,8 +34,10 @@ def parse_fare(record: Record, passenger_line: Line, exchange: Item | None) -> F
     taxes = _parse_new_taxes(item)
     ob_fees = _compute_ob_fees(record, fare_index, filed_items[0].line, item.line)
     if exchange:
-        base = _compute_fare_difference(record, item.line, exchange, taxes)
-        total = base + fares.sum_taxes(taxes)
+        difference = _compute_fare_difference(record, item.line, exchange, taxes)
+        # An exchange for a cheaper ticket collects nothing: the balance is refunded or forfeited.
+        total = max(difference + fares.sum_taxes(taxes), ZERO)
+        base = total - fares.sum_taxes(taxes)
     else:
         base = fares.read_base_in_payment_currency(item.line, FARE)
         total = item.line.read_amount(FARE.total_amount)
@@ -50,8 +52,11 @@ def check_exchange_collection(record: Record, passenger_fares: list[Fare]) -> No
     payments = _list_payments(record)
     total = sum((fare.total for fare in passenger_fares), ZERO)
     ob_fees = sum((fare.ob_fees or ZERO for fare in passenger_fares), ZERO)
+    # Without a collection, A11 can hold a refund or the old ticket's payment.
+    if not payments or total == ob_fees:
+        return
     # Carrier fees can be charged separately, and the old ticket's payment can be listed too.
-    if payments and {total, total - ob_fees}.isdisjoint([sum(payments, ZERO), *payments]):
+    if {total, total - ob_fees}.isdisjoint([sum(payments, ZERO), *payments]):
         raise record.list_lines("A11")[0].build_error(
             f"fare differences and new taxes sum to {total}, which is not the amount collected"
         )

@@ -7,6 +7,7 @@ from farefold.imports.parsers.gds.lines import Field
 class Transmission:
     """Header line 1."""
 
+    RECORD_SIZE = Field("record size", 10, 15)
     CREATION_DATE = Field("creation date", 20, 27)
     CREATION_TIME = Field("creation time", 27, 32)
     TICKET_PREFIX = Field("ticket prefix", 34, 37)

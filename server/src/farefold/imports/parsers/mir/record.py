@@ -5,7 +5,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from farefold.imports.parsers.gds.lines import Field, Item, Line, check_item_count
-from farefold.imports.parsers.mir.layout import COUNT_BY_LABEL
+from farefold.imports.parsers.mir.layout import COUNT_BY_LABEL, Transmission
 
 HEADER_LINE_COUNT = 5
 TAB_WIDTH = 4
@@ -14,6 +14,8 @@ LABEL = re.compile(r"A\d\d")
 FARE_CALCULATION_LABELS = {"A09", "A24"}
 # Nothing that a ticket needs, except fees and selling fares, follows this section.
 LAST_STANDARD_LABEL = "A24"
+# The stated size is approximate. It can show that a record is complete, but not that it is cut.
+MIN_COMPLETE_SIZE_RATIO = 0.95
 
 
 @dataclass
@@ -42,8 +44,13 @@ class Record:
         has_last_section = any(
             items for label, items in self.items.items() if label >= LAST_STANDARD_LABEL
         )
-        if not ends_with_blank_line and not has_last_section:
+        if not (ends_with_blank_line or has_last_section or self._has_stated_size()):
             raise self.lines[-1].build_error("the record is truncated: it ends inside a section")
+
+    def _has_stated_size(self) -> bool:
+        stated_size = self.transmission.read(Transmission.RECORD_SIZE)
+        size = len("\r".join(line.text for line in self.lines))
+        return stated_size.isdecimal() and size >= int(stated_size) * MIN_COMPLETE_SIZE_RATIO
 
 
 def read_record(lines: list[Line]) -> Record:
