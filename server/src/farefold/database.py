@@ -5,7 +5,7 @@ holding another. A connection that is held across threads deadlocks the pool und
 """
 
 import sqlite3
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import AbstractContextManager, contextmanager
 from typing import Self
 
@@ -73,6 +73,16 @@ def open_migration_connection(database_url: str) -> Iterator[Connection]:
                 raise RuntimeError(f"a migration broke a foreign key of table {violation.table}")
     finally:
         engine.dispose()
+
+
+def refresh_statistics(connection: Connection, table_names: Iterable[str]) -> None:
+    """Make the query planner count the rows that this transaction has inserted.
+
+    Autovacuum cannot see them, so PostgreSQL would scan them all for each lookup. SQLite's planner
+    chooses the indexes without statistics.
+    """
+    if connection.dialect.name == "postgresql":
+        connection.exec_driver_sql(f"ANALYZE (SKIP_LOCKED) {', '.join(table_names)}")
 
 
 def _create_sqlite_engine(url: URL, pool_size: int) -> Engine:

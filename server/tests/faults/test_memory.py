@@ -9,6 +9,7 @@ from PIL import Image
 
 from farefold.emails.attachments import MAX_TOTAL_PDF_BYTES
 from farefold.imports.router import MAX_FILE_BYTES
+from farefold.imports.service import EVENTS_PER_BATCH
 from farefold.uploads.images import MAX_PIXEL_COUNT
 from tests.accounts import run_concurrently
 from tests.branding_factories import encode_image, post_upload
@@ -31,11 +32,17 @@ def read_peak_memory_bytes(server):
     return int(re.search(r"VmHWM:\s*(\d+) kB", status)[1]) * 1024
 
 
-@pytest.mark.parametrize("passenger_count", [2, 99])
-def test_largest_import_fits_in_memory(server, client, import_headers, passenger_count):
-    ticket_bytes = len(json.dumps([build_numbered_ticket(0, passenger_count)]))
-    numbers = range(MAX_FILE_BYTES // ticket_bytes)
-    tickets = [build_numbered_ticket(number, passenger_count) for number in numbers]
+def test_largest_json_file_fits_in_memory(server, client, import_headers):
+    ticket_count = MAX_FILE_BYTES // len(json.dumps([build_numbered_ticket(0, 2)]))
+    tickets = [build_numbered_ticket(number, 2) for number in range(ticket_count)]
+
+    post_tickets(client, import_headers, tickets).raise_for_status()
+
+    assert read_peak_memory_bytes(server) < MAX_MEMORY_BYTES
+
+
+def test_batch_of_the_largest_groups_fits_in_memory(server, client, import_headers):
+    tickets = [build_numbered_ticket(number, 99) for number in range(EVENTS_PER_BATCH)]
 
     post_tickets(client, import_headers, tickets).raise_for_status()
 

@@ -10,7 +10,7 @@ from sqlalchemy import Connection, insert, select
 from farefold import clock
 from farefold.agencies.locks import lock_agency
 from farefold.agencies.models import AgencyRow
-from farefold.database import Database
+from farefold.database import Database, refresh_statistics
 from farefold.errors import InvalidFileError, NotFoundError
 from farefold.imports.apply import apply_events
 from farefold.imports.events import ImportEvent, IssueEvent, ParseContext, SkipEvent
@@ -19,10 +19,12 @@ from farefold.imports.models import AppliedFileRow
 from farefold.imports.parsers import detect_format, parse_file
 from farefold.imports.schemas import ImportResult
 from farefold.live.changes import record_change
+from farefold.tickets.models import TicketKeyRow, TicketRow, TicketStatusRow
 
 EVENTS_PER_BATCH = 250
 # Passengers, coupons and segments. A batch of group bookings reaches this limit first.
 ITEMS_PER_BATCH = 1500
+LOOKUP_TABLE_NAMES = [row.__tablename__ for row in (TicketRow, TicketKeyRow, TicketStatusRow)]
 DIGEST_CHUNK_BYTES = 1024 * 1024
 
 
@@ -45,7 +47,10 @@ def import_file(
             if _is_applied(connection, agency_id, digest):
                 return ImportResult(outcome="duplicate", format=result.format)
             received_at = clock.get_utc_now().astimezone(context.time_zone).replace(microsecond=0)
-            for events in _split_events(parse_file(file, context)):
+            for index, events in enumerate(_split_events(parse_file(file, context))):
+                # At each power of two, the file's rows have doubled.
+                if index.bit_count() == 1:
+                    refresh_statistics(connection, LOOKUP_TABLE_NAMES)
                 apply_events(connection, agency_id, events, received_at)
                 _count_events(result, events)
                 report_progress(result)

@@ -12,4 +12,5 @@ def has_pending_migrations(database: Database) -> bool:
     with database.read() as connection:
         if not inspect(connection).has_table("alembic_version"):
             return True
-        return connection.scalar(text("SELECT version_num FROM alembic_version")) != HEAD_REVISION
+        revision: str | None = connection.scalar(text("SELECT version_num FROM alembic_version"))
+    return revision != HEAD_REVISION
