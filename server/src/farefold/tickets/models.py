@@ -5,13 +5,13 @@ from sqlalchemy import BigInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from farefold.orm import AgencyId, Base, PrimaryId
-from farefold.tickets.schemas import InactiveStatus, TicketEmailStatus
+from farefold.tickets.schemas import InactiveStatus
 
 KeyKind = Literal["pnr", "ticket_number", "replaced_ticket_number"]
 
 
 class TicketRow(Base):
-    """One Ticket: the columns of its list row, and the whole Ticket as JSON in `document`."""
+    """One Ticket as JSON: all of it in `document`, and its row of the day's list in `summary`."""
 
     __tablename__ = "tickets"
     __table_args__ = (UniqueConstraint("agency_id", "pcc", "issue_date", "pnr"),)
@@ -22,13 +22,7 @@ class TicketRow(Base):
     issue_date: Mapped[date]
     pnr: Mapped[str]
     issued_at: Mapped[datetime | None]
-    lead_passenger: Mapped[str]
-    passenger_count: Mapped[int]
-    route: Mapped[str]
-    ticket_count: Mapped[int]
-    issued_ticket_count: Mapped[int]
-    inactive_status: Mapped[InactiveStatus | None]
-    email_status: Mapped[TicketEmailStatus | None]
+    summary: Mapped[str]
     document: Mapped[str]
 
 

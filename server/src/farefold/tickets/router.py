@@ -16,6 +16,7 @@ from farefold.dependencies import AirportsDependency, DatabaseDependency
 from farefold.errors import InvalidRequestError
 from farefold.fields import Id, Line, PccCode, Pnr, TicketNumber
 from farefold.tickets import service
+from farefold.tickets.day_list import list_summaries
 from farefold.tickets.schemas import Ticket, TicketSummary
 
 router = APIRouter(tags=["tickets"])
@@ -31,7 +32,7 @@ def list_tickets(
     """List one PCC's bookings of one day, newest first. `date` defaults to today."""
     with database.read() as connection:
         caller = load_caller(connection, sign_in_id)
-        summaries = service.list_summaries(connection, caller, pcc, issue_date)
+        summaries = list_summaries(connection, caller, pcc, issue_date)
     return _create_json_response(summaries)
 
 

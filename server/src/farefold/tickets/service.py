@@ -1,10 +1,7 @@
 from collections.abc import Iterable
-from datetime import date
-from typing import Any
 
 from sqlalchemy import Connection, bindparam, select
 
-from farefold import clock
 from farefold.agencies.locks import lock_agency
 from farefold.auth.caller import Caller
 from farefold.errors import InvalidRequestError, NotFoundError
@@ -19,26 +16,6 @@ from farefold.tickets.store import TicketStore
 
 MAX_SEARCH_TERM_COUNT = 8
 
-_SELECT_SUMMARIES = (
-    select(
-        TicketRow.id,
-        TicketRow.pnr,
-        TicketRow.lead_passenger,
-        TicketRow.passenger_count,
-        TicketRow.route,
-        TicketRow.ticket_count,
-        TicketRow.issued_ticket_count,
-        TicketRow.inactive_status,
-        TicketRow.email_status,
-        TicketRow.issued_at,
-    )
-    .where(
-        TicketRow.agency_id == bindparam("agency_id"),
-        TicketRow.pcc == bindparam("pcc"),
-        TicketRow.issue_date == bindparam("issue_date"),
-    )
-    .order_by(TicketRow.issued_at.desc().nulls_last(), TicketRow.pnr)
-)
 _SELECT_BY_IDS = select(TicketRow.agency_id, TicketRow.pcc, TicketRow.document).where(
     TicketRow.id.in_(bindparam("ticket_ids", expanding=True))
 )
@@ -51,28 +28,6 @@ _SELECT_BY_KEY = (
         TicketKeyRow.kind == bindparam("kind"),
     )
 )
-
-
-def list_summaries(
-    connection: Connection, caller: Caller, pcc: str, issue_date: date | None
-) -> list[dict[str, Any]]:
-    if pcc not in caller.pcc_codes:
-        raise NotFoundError(f"PCC {pcc} is not in the user's list")
-    today = clock.get_today(caller.time_zone)
-    if issue_date and issue_date > today:
-        raise InvalidRequestError(f"date {issue_date} is later than today, {today}")
-    result = connection.execute(
-        _SELECT_SUMMARIES,
-        {"agency_id": caller.agency_id, "pcc": pcc, "issue_date": issue_date or today},
-    )
-    keys = [*list(result.keys())[:-1], "issued_at_local"]
-    summaries: list[dict[str, Any]] = [dict(zip(keys, row, strict=True)) for row in result.all()]
-    for summary in summaries:
-        if summary["issued_at_local"]:
-            summary["issued_at_local"] = clock.format_local_time(
-                summary["issued_at_local"], caller.time_zone
-            )
-    return summaries
 
 
 def get_ticket(

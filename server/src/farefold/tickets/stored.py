@@ -1,6 +1,8 @@
-"""A Ticket as the `document` column holds it, and the list columns that are derived from it."""
+"""A Ticket as the `document` column holds it, and the summary that is derived from it."""
 
 from typing import Any
+
+from pydantic_core import to_json
 
 from farefold.fields import Schema
 from farefold.tickets.fares import Fare
@@ -24,8 +26,9 @@ def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
     issued_passengers = [p for p in ticket.passengers if p.status == "issued"]
     inactive_statuses = [p.status for p in ticket.passengers if p.status != "issued"]
     listed_passengers = issued_passengers or ticket.passengers
-    return {
-        "issued_at": ticket.issued_at,
+    summary = {
+        "id": ticket.id,
+        "pnr": ticket.pnr,
         "lead_passenger": listed_passengers[0].name,
         "passenger_count": len({(p.name, p.type) for p in listed_passengers}),
         "route": _format_route(list_flown_segments(ticket, listed_passengers)),
@@ -33,6 +36,11 @@ def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
         "issued_ticket_count": len(issued_passengers),
         "inactive_status": inactive_statuses[-1] if inactive_statuses else None,
         "email_status": _summarize_email_statuses(listed_passengers),
+        "issued_at": ticket.issued_at,
+    }
+    return {
+        "issued_at": ticket.issued_at,
+        "summary": to_json(summary).decode(),
         "document": ticket.model_dump_json(exclude_none=True),
     }
 
