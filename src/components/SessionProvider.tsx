@@ -3,7 +3,12 @@ import {
   onlineManager,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { AppState } from 'react-native';
 
 import { SessionContext } from '../hooks/useSession';
@@ -27,6 +32,10 @@ interface SessionProviderProps {
 export function SessionProvider({ serverUrl, children }: SessionProviderProps) {
   const deviceServices = useDeviceServices();
   const [session] = useState(() => createSession(serverUrl, deviceServices));
+  const queryClient = useSyncExternalStore(
+    session.subscribe,
+    session.getQueryClient,
+  );
 
   useEffect(() => {
     focusManager.setEventListener(subscribeToForeground);
@@ -35,16 +44,14 @@ export function SessionProvider({ serverUrl, children }: SessionProviderProps) {
 
     return onlineManager.subscribe(isOnline => {
       if (!isOnline) {
-        session.queryClient.resetQueries({ queryKey: queryKeys.tickets });
+        session.getQueryClient().resetQueries({ queryKey: queryKeys.tickets });
       }
     });
   }, [deviceServices, session]);
 
   return (
     <SessionContext value={session}>
-      <QueryClientProvider client={session.queryClient}>
-        {children}
-      </QueryClientProvider>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </SessionContext>
   );
 }

@@ -1,4 +1,8 @@
-import { focusManager, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type QueryClient,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { openLiveConnection } from '../services/api/liveUpdates';
@@ -39,6 +43,7 @@ function applyMessage(queryClient: QueryClient, { topic }: LiveMessage): void {
 /** Keeps open screens current while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
   const session = useSession();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
@@ -48,7 +53,7 @@ export function useLiveUpdates(): void {
     if (!isOnline || !isForeground) {
       return;
     }
-    const { serverUrl, getToken, queryClient } = session;
+    const { serverUrl, getToken } = session;
     const connection = openLiveConnection({
       serverUrl,
       getToken,
@@ -65,5 +70,5 @@ export function useLiveUpdates(): void {
       unsubscribe();
       connection.close();
     };
-  }, [session, isOnline, isForeground]);
+  }, [session, queryClient, isOnline, isForeground]);
 }

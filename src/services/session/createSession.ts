@@ -12,7 +12,8 @@ export type SessionStatus = 'restoring' | 'signedIn' | 'signedOut' | 'expired';
 export interface Session {
   serverUrl: string;
   apiClient: ApiClient;
-  queryClient: QueryClient;
+  /** Each sign-in has its own, so that a late response cannot reach the next user's cache. */
+  getQueryClient(): QueryClient;
   getStatus(): SessionStatus;
   getToken(): string | null;
   /** Calls `listener` after each change of the status or the token. */
@@ -33,8 +34,8 @@ export function createSession(
   let status: SessionStatus = 'restoring';
   let token: string | null = null;
   let lastStorageWrite = Promise.resolve();
+  let queryClient = createQueryClient();
 
-  const queryClient = createQueryClient();
   const apiClient = createApiClient({
     serverUrl,
     getToken: () => token,
@@ -69,15 +70,16 @@ export function createSession(
   }
 
   async function end(nextStatus: 'signedOut' | 'expired') {
-    setState(nextStatus, null);
     queryClient.clear();
+    queryClient = createQueryClient();
+    setState(nextStatus, null);
     await Promise.all([storeToken(null), temporaryStorage.deleteAllFiles()]);
   }
 
   return {
     serverUrl,
     apiClient,
-    queryClient,
+    getQueryClient: () => queryClient,
     getStatus: () => status,
     getToken: () => token,
     start,

@@ -34,15 +34,30 @@ test('restoring deletes the files of an earlier process', async () => {
   expect(device.state.files.size).toBe(0);
 });
 
-test('sign-out clears the token, the query cache and the temporary files', async () => {
+test('sign-out clears the stored token', async () => {
   const { device, session } = await restoreSession();
-  session.queryClient.setQueryData(['tickets'], ['AB12CD']);
-  device.createFile('AB12CD.pdf');
 
   await session.signOut();
 
   expect(device.state.storedToken).toBeNull();
-  expect(session.queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test('sign-out clears the query cache', async () => {
+  const { session } = await restoreSession();
+  const queryClient = session.getQueryClient();
+  queryClient.setQueryData(['tickets'], ['AB12CD']);
+
+  await session.signOut();
+
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test('sign-out deletes the temporary files', async () => {
+  const { device, session } = await restoreSession();
+  device.createFile('AB12CD.pdf');
+
+  await session.signOut();
+
   expect(device.state.files.size).toBe(0);
 });
 
@@ -128,4 +143,15 @@ test('sign-in works when the token cannot be stored', async () => {
   await session.start('next-token');
 
   expect(session.getStatus()).toBe('signedIn');
+});
+
+test("a write that finishes after sign-out stays out of the next user's cache", async () => {
+  const { session } = await restoreSession();
+  const earlierQueryClient = session.getQueryClient();
+  await session.signOut();
+  await session.start('next-token');
+
+  earlierQueryClient.setQueryData(['settings'], { markup_value: '250.00' });
+
+  expect(session.getQueryClient().getQueryData(['settings'])).toBeUndefined();
 });
