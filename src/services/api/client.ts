@@ -2,7 +2,7 @@ import axios, { type AxiosInstance, isAxiosError, isCancel } from 'axios';
 
 import { ApiError, convertAxiosError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 

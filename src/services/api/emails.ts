@@ -1,5 +1,5 @@
 import type { TemporaryFile } from '../device';
-import type { ApiClient } from './client';
+import { type ApiClient, REQUEST_TIMEOUT_MS } from './client';
 import type { EmailLog, EmailRequest } from './types';
 
 export type EmailFields = Omit<EmailRequest, 'pdf'>;
@@ -25,7 +25,10 @@ export async function sendEmail(
     'Content-Type': 'multipart/form-data',
     'Idempotency-Key': idempotencyKey,
   };
-  return (await client.post<EmailLog>('/email', body, { headers })).data;
+  // The timeout includes the upload, and each PDF repeats the agency's images.
+  const timeout = REQUEST_TIMEOUT_MS * pdfs.length;
+  return (await client.post<EmailLog>('/email', body, { headers, timeout }))
+    .data;
 }
 
 export async function fetchEmail(

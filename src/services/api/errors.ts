@@ -36,12 +36,20 @@ export function isFieldRejected(error: unknown, path: string): boolean {
   );
 }
 
+/**
+ * React Native on Android reports OkHttp's call timeout as a network error, with the exception's
+ * message as the response text.
+ */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+}
+
 export function convertAxiosError(
   error: AxiosError<Partial<ErrorResponse> | null>,
 ): ApiError {
   const { response } = error;
   if (!response) {
-    const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+    const code = isTimeout(error) ? 'timeout' : 'unreachable';
     return new ApiError(code, error.message);
   }
   // A proxy in front of the server answers without the API's error body.

@@ -77,3 +77,15 @@ test('an unknown code is described without its technical detail', () => {
 
   expect(describeError(error)).toBe('Something went wrong. Try again.');
 });
+
+test("Android's call timeout counts as a timeout", () => {
+  const request = { responseText: 'timeout' };
+  const error = new AxiosError<null>(
+    'failed',
+    'ERR_NETWORK',
+    undefined,
+    request,
+  );
+
+  expect(convertAxiosError(error).code).toBe('timeout');
+});
