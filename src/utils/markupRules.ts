@@ -7,8 +7,8 @@ import {
   parseTypedPercent,
 } from './money';
 
-export const MAX_MARKUP_AMOUNT = 1_000_000;
-export const MAX_MARKUP_PERCENT = 100;
+const MAX_MARKUP_AMOUNT = 1_000_000;
+const MAX_MARKUP_PERCENT = 100;
 const MAX_MARKUP_DECIMAL_COUNT = 2;
 
 export interface MarkupUnit {

@@ -17,11 +17,11 @@ interface Journey {
   destination: string;
 }
 
-export function getDepartureCity(segment: Segment): string {
+function getDepartureCity(segment: Segment): string {
   return segment.from_city ?? segment.from_iata;
 }
 
-export function getArrivalCity(segment: Segment): string {
+function getArrivalCity(segment: Segment): string {
   return segment.to_city ?? segment.to_iata;
 }
 
