@@ -25,12 +25,12 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
       <Stack.Screen name="Preview" component={PreviewScreen} />
-      <Stack.Screen name="SamplePreview" component={SamplePreviewScreen} />
-      <Stack.Screen name="SubAgency" component={SubAgencyScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       {isAdministrator && (
         <Stack.Group>
+          <Stack.Screen name="SamplePreview" component={SamplePreviewScreen} />
+          <Stack.Screen name="SubAgency" component={SubAgencyScreen} />
           <Stack.Screen name="AgencyDetails" component={AgencyDetailsScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
           <Stack.Screen name="InviteMember" component={InviteMemberScreen} />

@@ -6,7 +6,8 @@ import {
   useEffect,
   useEffectEvent,
 } from 'react';
-import { BackHandler, Platform } from 'react-native';
+
+import { useBackButton } from './useBackButton';
 
 /** Runs instead of a change of tab. Calling `leave` completes the change. */
 export type TabGuard = (leave: () => void) => void;
@@ -25,22 +26,15 @@ export function useTabGuard(isEnabled: boolean, guard: TabGuard): void {
   const navigation = useNavigation();
   const isActive = useIsFocused() && isEnabled;
   const runGuard = useEffectEvent(guard);
+  useBackButton(isEnabled, () => guard(navigation.goBack));
 
   useEffect(() => {
     if (!isActive) {
       return;
     }
     guardRef.current = leave => runGuard(leave);
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            runGuard(navigation.goBack);
-            return true;
-          })
-        : undefined;
     return () => {
       guardRef.current = null;
-      backSubscription?.remove();
     };
-  }, [isActive, guardRef, navigation]);
+  }, [isActive, guardRef]);
 }
