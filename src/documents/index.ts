@@ -1,8 +1,4 @@
-export {
-  buildBarcodePayload,
-  createBarcodeCache,
-  type BarcodeCache,
-} from './barcodes';
+export { buildBarcodePayload, createBarcodeCache } from './barcodes';
 export {
   BRAND_COLOR_NAMES,
   BRAND_COLORS,
@@ -30,4 +26,4 @@ export {
 } from './pricing';
 export { buildSampleTicket } from './sampleTicket';
 export { buildTripSummary } from './tripSummary';
-export type { DocumentSource, PriceSource, TicketDocument } from './types';
+export type { DocumentSource } from './types';

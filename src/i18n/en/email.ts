@@ -24,6 +24,7 @@ export const email = {
   unconfirmed:
     "Farefold's server didn't answer. Retry is safe: this email won't be sent twice.",
   failedAfterClosing: "An email wasn't confirmed. Check the booking's history.",
+  ticketChanged: 'This ticket has just changed. Retry sends the new version.',
   recipientRejected: "Email can't be sent to this address. Check it.",
   tooLarge:
     'These PDFs are too large for one email. Choose fewer passengers, or All in one.',

@@ -8,7 +8,7 @@ export const preview = {
   loadFailed: "The preview didn't load",
   pdfFailed: "The PDF couldn't be created. Try again.",
   ticketChanged:
-    'A ticket here has just stopped being valid, so nothing was shared.',
+    'This ticket has just changed, so nothing was shared. Check it and try again.',
   noneSelected: {
     title: 'Choose a passenger',
     message: 'Each passenger you choose gets a ticket of their own.',

@@ -4,6 +4,7 @@ import {
   buildEmailLog,
   buildFamilyTicket,
 } from '../../../../dev/fake-api/tickets';
+import { buildOverride } from '../../../../dev/fixtures/builders';
 import {
   advanceTime,
   type FakeApi,
@@ -215,4 +216,29 @@ test('closing with a typed message asks first', async () => {
   await press('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a fare that was hidden without a live update is not emailed', async () => {
+  const { api } = await openFamilySheet();
+  api.respond(
+    'GET /tickets/{ticket_id}',
+    buildFamilyTicket({ override: buildOverride({ hide_fare: true }) }),
+  );
+
+  await press('Send');
+
+  await screen.findByText(/has just changed/);
+  expect(api.getRequests('POST /email')).toEqual([]);
+});
+
+test("another passenger's email status does not stop an email", async () => {
+  const { api } = await openFamilySheet();
+  api.respond(
+    'GET /tickets/{ticket_id}',
+    buildFamilyTicket({ email_status: 'sent' }),
+  );
+
+  await press('Send');
+
+  expect(await screen.findByText('Email sent')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pdf417 } from 'bwip-js/generic';
 
 import { buildFamilyTicket } from '../../../../dev/fake-api/tickets';
@@ -180,4 +180,37 @@ test('a ticket that is voided while its PDF is printed is not shared', async () 
 
   await screen.findByText(/nothing was shared/);
   expect(device.sharing.sharePdfs).not.toHaveBeenCalled();
+});
+
+test('a fare that was hidden without a live update is not shared', async () => {
+  const { api, device } = await showPreview(createTicketApi());
+  api.respond(
+    'GET /settings',
+    buildSettings({ toggles: { show_fare: false } }),
+  );
+
+  await press('Download PDF');
+
+  await screen.findByText(/nothing was shared/);
+  expect(device.sharing.sharePdfs).not.toHaveBeenCalled();
+});
+
+test('a refused download leaves the current price in the preview', async () => {
+  const { api } = await showPreview(createTicketApi());
+  api.respond('GET /settings', buildSettings({ markup_value: '250.00' }));
+
+  await press('Download PDF');
+
+  await waitFor(() => expect(getHtml()).toContain('₹5,160.00'));
+});
+
+test('two quick presses of Download PDF open one share sheet', async () => {
+  const { device } = await showPreview();
+  const button = getButton('Download PDF');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(1000);
+
+  expect(device.sharing.sharePdfs).toHaveBeenCalledTimes(1);
 });

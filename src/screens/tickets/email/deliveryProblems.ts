@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { StaleSourceError } from '../../../hooks/useSourceCheck';
 import { i18n } from '../../../i18n';
 import { describeError } from '../../../services/api/describeError';
 import { hasErrorCode, isFieldRejected } from '../../../services/api/errors';
@@ -31,6 +32,9 @@ export function describeMailFailure(
 export function describeSubmissionError(error: unknown): DeliveryProblem {
   if (error instanceof PdfCreationError) {
     return describeFailure(i18n.t('preview.pdfFailed'));
+  }
+  if (error instanceof StaleSourceError) {
+    return describeFailure(i18n.t('email.ticketChanged'));
   }
   if (hasErrorCode(error, 'email_limit_reached') && error.retryAfterSeconds) {
     // Rounded up to the minute, so that an email at the time shown is admitted.

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { buildDocuments, type DocumentSource } from '../../../documents';
 import type { SendEmail } from '../../../hooks/useEmails';
+import { useSourceCheck } from '../../../hooks/useSourceCheck';
 import type { DocumentFormat, Passenger } from '../../../services/api/types';
 import { normalizeParagraph } from '../../../utils/fieldRules';
 import { type Delivery, useDeliveries } from './useDeliveries';
@@ -61,6 +62,7 @@ export function useEmailForm(
   const [initialNumbers] = useState(selection.ticketNumbers);
   const [mode, setMode] = useState<EmailMode>('together');
   const { getDelivery, deliver } = useDeliveries();
+  const checkSource = useSourceCheck();
   const isValidating = useRef(false);
   const form = useForm<EmailValues>({
     defaultValues: buildDefaultValues(
@@ -113,8 +115,11 @@ export function useEmailForm(
       };
       return {
         key: fieldName,
-        submit: () =>
-          sendEmail(fields, buildDocuments(source, { format, ticketNumbers })),
+        async submit() {
+          await checkSource(source);
+          const documents = buildDocuments(source, { format, ticketNumbers });
+          return sendEmail(fields, documents);
+        },
       };
     });
     await deliver(submissions);

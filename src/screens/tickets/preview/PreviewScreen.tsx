@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Screen } from '../../../components';
-import { buildDocuments } from '../../../documents';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useSendEmail } from '../../../hooks/useEmails';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -24,7 +23,7 @@ export function PreviewScreen({ route }: RootScreenProps<'Preview'>) {
   const { ticketId } = route.params;
   const isOnline = useIsOnline();
   const sourceState = useDocumentSource(ticketId);
-  const pdfSharing = usePdfSharing(ticketId);
+  const pdfSharing = usePdfSharing();
   // Held here, so that an idempotency key outlives the sheet.
   const sendEmail = useSendEmail();
   const [format, setFormat] = useState<DocumentFormat>('separate');
@@ -57,9 +56,7 @@ export function PreviewScreen({ route }: RootScreenProps<'Preview'>) {
         )}
         busy={pdfSharing.isPending}
         disabled={!canShare}
-        onPress={() =>
-          source && pdfSharing.mutate(buildDocuments(source, selection))
-        }
+        onPress={() => source && pdfSharing.sharePdfs({ source, selection })}
         style={styles.download}
       />
       <Button

@@ -1,25 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
-import type { TicketDocument } from '../../../documents';
-import { useApiClient } from '../../../hooks/useSession';
-import { useTicketInvalidation } from '../../../hooks/useTickets';
+import {
+  buildDocuments,
+  type DocumentSelection,
+  type DocumentSource,
+} from '../../../documents';
+import {
+  StaleSourceError,
+  useSourceCheck,
+} from '../../../hooks/useSourceCheck';
 import { i18n } from '../../../i18n';
 import { describeError } from '../../../services/api/describeError';
-import { ApiError, hasErrorCode } from '../../../services/api/errors';
-import { fetchTicket } from '../../../services/api/tickets';
+import { ApiError } from '../../../services/api/errors';
 import { useDeviceServices } from '../../../services/device';
 import {
   PdfCreationError,
   runWithPdfs,
 } from '../../../services/device/temporaryPdfs';
-import { listIssuedPassengers } from '../../../utils/passengerFlights';
+
+interface ShareRequest {
+  source: DocumentSource;
+  selection: DocumentSelection;
+}
+
+interface PdfSharing {
+  /** Prints the documents and opens the share sheet. Ignores calls in the meantime. */
+  sharePdfs: (request: ShareRequest) => void;
+  isPending: boolean;
+  error: Error | null;
+}
 
 export function describeSharingError(error: Error): string {
   if (error instanceof PdfCreationError) {
     return i18n.t('preview.pdfFailed');
   }
-  if (hasErrorCode(error, 'ticket_not_issued')) {
+  if (error instanceof StaleSourceError) {
     return i18n.t('preview.ticketChanged');
   }
   return error instanceof ApiError
@@ -27,39 +44,33 @@ export function describeSharingError(error: Error): string {
     : i18n.t('ticketDetail.shareFailed');
 }
 
-/** Prints documents of the booking `ticketId`, and opens the share sheet with their PDFs. */
-export function usePdfSharing(
-  ticketId: string,
-): UseMutationResult<void, Error, TicketDocument[]> {
-  const client = useApiClient();
+export function usePdfSharing(): PdfSharing {
   const navigation = useNavigation();
   const { pdfCreator, sharing } = useDeviceServices();
-  const invalidateTickets = useTicketInvalidation();
+  const checkSource = useSourceCheck();
+  // `isPending` renders later than a second press can arrive.
+  const isSharing = useRef(false);
 
-  // Printing takes seconds, in which a ticket can be voided.
-  async function requireIssuedTickets(documents: TicketDocument[]) {
-    const issuedNumbers = listIssuedPassengers(
-      await fetchTicket(client, ticketId),
-    ).map(passenger => passenger.ticket_number);
-    const printedNumbers = documents.flatMap(
-      ({ ticketNumbers }) => ticketNumbers,
-    );
-    if (printedNumbers.some(number => !issuedNumbers.includes(number))) {
-      invalidateTickets();
-      throw new ApiError(
-        'ticket_not_issued',
-        `a printed ticket of booking ${ticketId} is no longer issued`,
-      );
-    }
-  }
-
-  return useMutation({
-    mutationFn: documents =>
-      runWithPdfs(pdfCreator, documents, async pdfs => {
-        await requireIssuedTickets(documents);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: ({ source, selection }: ShareRequest) =>
+      runWithPdfs(pdfCreator, buildDocuments(source, selection), async pdfs => {
+        // Printing takes seconds, in which a ticket can be voided.
+        await checkSource(source);
         if (navigation.isFocused()) {
           await sharing.sharePdfs(pdfs);
         }
       }),
+    onSettled: () => {
+      isSharing.current = false;
+    },
   });
+
+  function sharePdfs(request: ShareRequest) {
+    if (!isSharing.current) {
+      isSharing.current = true;
+      mutate(request);
+    }
+  }
+
+  return { sharePdfs, isPending, error };
 }
