@@ -41,9 +41,9 @@ def test_other_content_is_refused(content):
         normalize_image(content)
 
 
-@pytest.mark.parametrize("side_pixels", [1201, 14000])
+@pytest.mark.parametrize("side_pixels", [1001, 14000])
 def test_small_file_with_too_many_pixels_is_refused(side_pixels):
-    with pytest.raises(InvalidFileError, match="more than 1440000 pixels"):
+    with pytest.raises(InvalidFileError, match="more than 1000000 pixels"):
         normalize_image(encode_image(Image.new("1", (side_pixels, side_pixels))))
 
 
@@ -122,7 +122,7 @@ def test_unreadable_colour_profile_is_ignored():
 
 
 def test_large_image_is_scaled_down_in_proportion():
-    assert reopen(encode_image(Image.new("RGB", (2400, 600)))).size == (1600, 400)
+    assert reopen(encode_image(Image.new("RGB", (2000, 500)))).size == (1600, 400)
 
 
 def test_stored_size_is_bounded():

@@ -8,9 +8,9 @@ from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from farefold.errors import InvalidFileError
 
-# Pillow holds up to four copies of the pixels, at 4 bytes each.
-MAX_PIXEL_COUNT = 1600 * 900
-MAX_DECODED_BYTES = MAX_PIXEL_COUNT * 4
+MAX_PIXEL_COUNT = 1_000_000
+# Pillow holds about three copies of the pixels, at 4 bytes each.
+MAX_DECODED_BYTES = MAX_PIXEL_COUNT * 3 * 4
 MAX_STORED_SIDE_PIXELS = 1600
 MAX_STORED_BYTES = 500_000
 JPEG_QUALITY = 88

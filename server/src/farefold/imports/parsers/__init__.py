@@ -29,7 +29,7 @@ def detect_format(file: BinaryIO) -> ImportFormat:
     file.seek(0)
     first_bytes = file.read(DETECTION_BYTE_COUNT)
     file.seek(0)
-    head = _decode_record_text(first_bytes).lstrip()
+    head = first_bytes.removeprefix(codecs.BOM_UTF8).decode("latin-1").lstrip()
     if JSON_START.match(head):
         return "json"
     for import_format, (record_start, _) in GDS_FORMATS.items():
@@ -51,10 +51,5 @@ def parse_file(file: BinaryIO, context: ParseContext) -> Iterator[ImportEvent]:
         yield from parse_json_tickets(file)
         return
     record_start, parse_record = GDS_FORMATS[import_format]
-    for lines in split_records(_decode_record_text(file.read()), record_start):
+    for lines in split_records(file.read(), record_start):
         yield parse_record(lines, context)
-
-
-def _decode_record_text(content: bytes) -> str:
-    # Latin-1 maps each byte to one character, so a stray byte shifts no fixed-width field.
-    return content.removeprefix(codecs.BOM_UTF8).decode("latin-1")

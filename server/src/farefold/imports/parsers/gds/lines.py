@@ -14,7 +14,7 @@ from farefold.fields import describe_validation_errors
 MAX_LINE_LENGTH = 10_000
 MAX_RECORD_LINE_COUNT = 20_000
 # CR CR LF is a CRLF that a text-mode transfer converted again. The last line has no terminator.
-LINE = re.compile(r"(?P<text>[^\r\n]*)(?P<terminator>\r\r\n|\r\n|\r|\n)?")
+LINE = re.compile(rb"(?P<text>[^\r\n]*)(?P<terminator>\r\r\n|\r\n|\r|\n)?")
 # Form feeds separate records; NUL and Ctrl-Z pad files that passed through a print spooler.
 PADDING_CHARACTERS = "\f\x00\x1a"
 LATIN1_UTF8_BOM = "\xef\xbb\xbf"
@@ -95,11 +95,12 @@ class Item(NamedTuple):
     continuations: list[Line]
 
 
-def split_records(text: str, record_start: re.Pattern[str]) -> Iterator[list[Line]]:
+def split_records(content: bytes, record_start: re.Pattern[str]) -> Iterator[list[Line]]:
     """Yield the lines of each record. A record that ends in a terminator ends in a blank line."""
     lines: list[Line] = []
-    for number, match in enumerate(LINE.finditer(text), start=1):
-        line_text = match["text"].strip(PADDING_CHARACTERS)
+    for number, match in enumerate(LINE.finditer(content), start=1):
+        # Latin-1 maps each byte to one character, so a stray byte shifts no fixed-width field.
+        line_text = match["text"].decode("latin-1").strip(PADDING_CHARACTERS)
         line = Line(number, line_text.removeprefix(LATIN1_UTF8_BOM))
         if len(line.text) > MAX_LINE_LENGTH:
             raise line.build_error(f"the line is longer than {MAX_LINE_LENGTH} characters")
