@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from pydantic import Field
 from pydantic_core import to_json
 
 from farefold.fields import Schema
@@ -19,7 +20,7 @@ class StoredTicket(Ticket):
 
     # Empty when fares are per passenger. A booking that was ticketed in several steps on one day
     # has one entry for each step, so that `fare` can leave out a step whose tickets were voided.
-    shared_fares: list[FareGroup] = []
+    shared_fares: list[FareGroup] = Field(default_factory=list)
 
 
 def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
