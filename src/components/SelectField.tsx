@@ -5,6 +5,7 @@ import { CONTROL_HEIGHT, radius, useAppTheme } from '../theme';
 import { Icon } from './Icon';
 import { ChoiceRow } from './Row';
 import { Sheet } from './Sheet';
+import { SheetPresence } from './SheetPresence';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -58,27 +59,26 @@ export function SelectField<Value extends string | null>({
           {hint}
         </Text>
       ) : null}
-      <Sheet
-        visible={isOpen}
-        padded={false}
-        title={label}
-        onClose={() => setIsOpen(false)}
-      >
-        <View role="radiogroup" aria-label={label}>
-          {options.map(option => (
-            <ChoiceRow
-              key={String(option.value)}
-              title={option.label}
-              subtitle={option.description}
-              selected={option.value === value}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(option.value);
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <SheetPresence>
+        {isOpen && (
+          <Sheet padded={false} title={label} onClose={() => setIsOpen(false)}>
+            <View role="radiogroup" aria-label={label}>
+              {options.map(option => (
+                <ChoiceRow
+                  key={String(option.value)}
+                  title={option.label}
+                  subtitle={option.description}
+                  selected={option.value === value}
+                  onPress={() => {
+                    setIsOpen(false);
+                    onChange(option.value);
+                  }}
+                />
+              ))}
+            </View>
+          </Sheet>
+        )}
+      </SheetPresence>
     </View>
   );
 }

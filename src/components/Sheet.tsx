@@ -8,22 +8,20 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {
-  css,
-  FadeIn,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { css, FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
+import { spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
 import { DialogOverlay, type DialogQuestion } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
+import { SheetPanel } from './SheetPanel';
+import { useIsSheetClosing } from './SheetPresence';
 import { Text } from './Text';
 import { getDiscardQuestion } from './UnsavedChangesGuard';
 
 interface SheetProps {
-  visible: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -38,8 +36,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Render it conditionally inside a `SheetPresence`. */
 export function Sheet({
-  visible,
   title,
   subtitle,
   onClose,
@@ -52,15 +50,35 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isClosing = useIsSheetClosing();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const requestClose = () =>
-    hasUnsavedChanges ? setIsAskingToDiscard(true) : onClose();
   const keepOpen = () => setIsAskingToDiscard(false);
 
-  if (!visible) {
-    return null;
+  function requestClose() {
+    if (hasUnsavedChanges && !isClosing) {
+      setIsAskingToDiscard(true);
+    } else {
+      onClose();
+    }
   }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+        {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+      </View>
+      <IconButton
+        filled
+        icon="close"
+        label={t('common.close')}
+        onPress={requestClose}
+      />
+    </View>
+  );
+
   return (
     <Modal
       transparent
@@ -69,98 +87,90 @@ export function Sheet({
       aria-label={title}
       onRequestClose={isAskingToDiscard ? keepOpen : requestClose}
     >
-      <Animated.View
-        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      <KeyboardAvoidingView
-        aria-hidden={isAskingToDiscard}
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.frame}
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView
+        aria-hidden={isClosing}
+        style={[styles.frame, isClosing && styles.inert]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
-          style={[styles.dismissArea, { minHeight: insets.top + spacing.page }]}
-        />
         <Animated.View
-          onAccessibilityEscape={requestClose}
-          style={[
-            styles.sheet,
-            !isMotionReduced && animations.slideIn,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-          ]}
+          entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+          style={StyleSheet.absoluteFill}
         >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="section">
-                {title}
-              </Text>
-              {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
-            </View>
-            <IconButton
-              filled
-              icon="close"
-              label={t('common.close')}
-              onPress={requestClose}
-            />
-          </View>
-          <OfflineBanner />
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={[
-              padded ? styles.content : styles.rows,
-              Boolean(footer) && styles.aboveFooter,
+          <Animated.View
+            style={[
+              styles.frame,
+              { backgroundColor: colors.backdrop },
+              isClosing && animations.fadeOut,
             ]}
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          />
         </Animated.View>
-      </KeyboardAvoidingView>
-      {isAskingToDiscard && (
-        <DialogOverlay
-          {...closeQuestion}
-          onConfirm={() => {
-            setIsAskingToDiscard(false);
-            onClose();
-          }}
-          onCancel={keepOpen}
-        />
-      )}
+        <KeyboardAvoidingView
+          aria-hidden={isAskingToDiscard}
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.frame}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[
+              styles.dismissArea,
+              { minHeight: insets.top + spacing.page },
+            ]}
+          />
+          <SheetPanel
+            header={header}
+            staysOpen={hasUnsavedChanges}
+            onDismiss={requestClose}
+          >
+            <OfflineBanner />
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={[
+                padded ? styles.content : styles.rows,
+                Boolean(footer) && styles.aboveFooter,
+              ]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+        {isAskingToDiscard && (
+          <DialogOverlay
+            {...closeQuestion}
+            onConfirm={() => {
+              setIsAskingToDiscard(false);
+              onClose();
+            }}
+            onCancel={keepOpen}
+          />
+        )}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
-// A transform, unlike a layout animation, lets the keyboard move the sheet while it opens.
 const animations = css.create({
-  slideIn: {
-    animationName: {
-      from: { transform: [{ translateY: '100%' }] },
-      to: { transform: [{ translateY: '0%' }] },
-    },
+  fadeOut: {
+    animationName: { from: { opacity: 1 }, to: { opacity: 0 } },
     animationDuration: TRANSITION_DURATION_MS,
-    animationTimingFunction: 'ease-out',
+    animationFillMode: 'forwards',
   },
 });
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   dismissArea: { flexGrow: 1 },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
+  inert: { pointerEvents: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: spacing.page,
-    paddingTop: 16,
+    paddingTop: 4,
     paddingBottom: 8,
   },
   titles: { flex: 1 },

@@ -19,6 +19,7 @@ export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField, type SelectOption } from './SelectField';
 export { Sheet } from './Sheet';
+export { SheetPresence } from './SheetPresence';
 export { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
 export { SnackbarProvider, useSnackbar } from './Snackbar';
 export { EmptyState, ErrorState, OfflineState, QueryState } from './States';
@@ -30,4 +31,4 @@ export {
   TextField,
 } from './TextField';
 export { Touchable } from './Touchable';
-export { DiscardDialog, UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { DiscardDialog } from './UnsavedChangesGuard';

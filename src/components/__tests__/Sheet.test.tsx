@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { press, renderComponent } from '../../../dev/testing';
-import { Sheet, Text } from '..';
+import { advanceTime, press, renderComponent } from '../../../dev/testing';
+import { TRANSITION_DURATION_MS } from '../../theme';
+import { Sheet, SheetPresence, Text } from '..';
 
 async function renderSheet({
   hasUnsavedChanges,
@@ -12,7 +14,6 @@ async function renderSheet({
   const onClose = jest.fn();
   await renderComponent(
     <Sheet
-      visible
       title="Add PCC"
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
@@ -64,4 +65,27 @@ test("Android's back button dismisses the question", async () => {
   fireEvent(screen.getByText('Discard your changes?'), 'requestClose');
 
   expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
+function ClosableSheet() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <SheetPresence>
+      {isOpen && (
+        <Sheet title="Add PCC" onClose={() => setIsOpen(false)}>
+          <Text>Form</Text>
+        </Sheet>
+      )}
+    </SheetPresence>
+  );
+}
+
+test('a closed sheet stays mounted until its transition ends', async () => {
+  await renderComponent(<ClosableSheet />);
+
+  await press('Close');
+  expect(screen.UNSAFE_queryByType(Modal)).not.toBeNull();
+
+  await advanceTime(TRANSITION_DURATION_MS);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

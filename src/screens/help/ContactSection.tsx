@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Button, Row, RowGroup, Section, Sheet, Text } from '../../components';
+import {
+  Button,
+  Row,
+  RowGroup,
+  Section,
+  Sheet,
+  SheetPresence,
+  Text,
+} from '../../components';
 import { useMe } from '../../hooks/useMe';
 import { useDeviceServices } from '../../services/device';
 
@@ -38,22 +46,25 @@ export function ContactSection() {
           onPress={() => navigation.navigate('Feedback')}
         />
       </RowGroup>
-      <Sheet
-        visible={isAddressShown}
-        title={t('help.contact.noMailAppTitle')}
-        subtitle={t('help.contact.noMailAppMessage')}
-        onClose={() => setIsAddressShown(false)}
-      >
-        <Text selectable centered variant="section" color="primary">
-          {supportEmail}
-        </Text>
-        <Button
-          variant="tonal"
-          icon="share-variant-outline"
-          label={t('help.contact.shareAddress')}
-          onPress={() => sharing.shareText(supportEmail)}
-        />
-      </Sheet>
+      <SheetPresence>
+        {isAddressShown && (
+          <Sheet
+            title={t('help.contact.noMailAppTitle')}
+            subtitle={t('help.contact.noMailAppMessage')}
+            onClose={() => setIsAddressShown(false)}
+          >
+            <Text selectable centered variant="section" color="primary">
+              {supportEmail}
+            </Text>
+            <Button
+              variant="tonal"
+              icon="share-variant-outline"
+              label={t('help.contact.shareAddress')}
+              onPress={() => sharing.shareText(supportEmail)}
+            />
+          </Sheet>
+        )}
+      </SheetPresence>
     </Section>
   );
 }

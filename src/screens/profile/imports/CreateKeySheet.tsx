@@ -35,7 +35,6 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
     const { key, label } = createKey.data;
     return (
       <Sheet
-        visible
         title={t('imports.keys.createdTitle')}
         subtitle={label}
         hasUnsavedChanges
@@ -65,7 +64,6 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet
-      visible
       title={t('imports.keys.createTitle')}
       subtitle={t('imports.keys.createSubtitle')}
       hasUnsavedChanges={form.formState.isDirty}

@@ -8,6 +8,7 @@ import {
   Row,
   RowGroup,
   Section,
+  SheetPresence,
   useSnackbar,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
@@ -102,7 +103,9 @@ export function KeySection({ keys }: { keys: ImportKey[] }) {
           />
         ))}
       </RowGroup>
-      {isCreating && <CreateKeySheet onClose={() => setIsCreating(false)} />}
+      <SheetPresence>
+        {isCreating && <CreateKeySheet onClose={() => setIsCreating(false)} />}
+      </SheetPresence>
       {keyToRevoke && (
         <RevokeDialog
           importKey={keyToRevoke}

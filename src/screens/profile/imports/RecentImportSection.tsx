@@ -8,6 +8,7 @@ import {
   RowGroup,
   Section,
   Sheet,
+  SheetPresence,
   Text,
 } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
@@ -40,12 +41,7 @@ function RefusalSheet({ log, onClose }: RefusalSheetProps) {
   const origin = describeOrigin(log, today);
   const reason = log.detail ?? '';
   return (
-    <Sheet
-      visible
-      title={describeOutcome(log)}
-      subtitle={origin}
-      onClose={onClose}
-    >
+    <Sheet title={describeOutcome(log)} subtitle={origin} onClose={onClose}>
       <Text>{t('imports.recent.refusalMessage')}</Text>
       <CodeBlock text={reason} />
       <Button
@@ -88,12 +84,14 @@ export function RecentImportSection({ logs }: { logs: ImportLog[] }) {
           />
         </RowGroup>
       )}
-      {refusedLog && (
-        <RefusalSheet
-          log={refusedLog}
-          onClose={() => setRefusedLog(undefined)}
-        />
-      )}
+      <SheetPresence>
+        {refusedLog && (
+          <RefusalSheet
+            log={refusedLog}
+            onClose={() => setRefusedLog(undefined)}
+          />
+        )}
+      </SheetPresence>
     </Section>
   );
 }

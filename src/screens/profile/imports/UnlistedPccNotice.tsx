@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Notice } from '../../../components';
+import { Button, Notice, SheetPresence } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import type { UnlistedPcc } from '../../../services/api/types';
 import { AddPccSheet } from '../pccs/AddPccSheet';
@@ -29,9 +29,11 @@ export function UnlistedPccNotice({
         onPress={() => setIsAdding(true)}
         style={styles.add}
       />
-      {isAdding && (
-        <AddPccSheet initialCode={code} onClose={() => setIsAdding(false)} />
-      )}
+      <SheetPresence>
+        {isAdding && (
+          <AddPccSheet initialCode={code} onClose={() => setIsAdding(false)} />
+        )}
+      </SheetPresence>
     </Notice>
   );
 }

@@ -42,7 +42,6 @@ export function AddPccSheet({ initialCode = '', onClose }: AddPccSheetProps) {
 
   return (
     <Sheet
-      visible
       title={t('profile.pccs.addTitle')}
       subtitle={t('profile.pccs.addSubtitle')}
       hasUnsavedChanges={form.formState.isDirty}

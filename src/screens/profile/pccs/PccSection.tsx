@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Chip, Icon, Row, RowGroup, Section } from '../../../components';
+import {
+  Badge,
+  Chip,
+  Icon,
+  Row,
+  RowGroup,
+  Section,
+  SheetPresence,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useMe } from '../../../hooks/useMe';
 import type { Pcc } from '../../../services/api/types';
@@ -64,10 +72,14 @@ export function PccSection() {
           />
         </RowGroup>
       )}
-      {isAdding && <AddPccSheet onClose={() => setIsAdding(false)} />}
-      {openedPcc && (
-        <PccSheet pcc={openedPcc} onClose={() => setOpenedPcc(undefined)} />
-      )}
+      <SheetPresence>
+        {isAdding && <AddPccSheet onClose={() => setIsAdding(false)} />}
+      </SheetPresence>
+      <SheetPresence>
+        {openedPcc && (
+          <PccSheet pcc={openedPcc} onClose={() => setOpenedPcc(undefined)} />
+        )}
+      </SheetPresence>
     </Section>
   );
 }

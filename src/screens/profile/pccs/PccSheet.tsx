@@ -36,7 +36,6 @@ export function PccSheet({ pcc: { id, code, label }, onClose }: PccSheetProps) {
   if (isConfirmingRemoval) {
     return (
       <Sheet
-        visible
         title={t('profile.pccs.removeTitle', { code })}
         subtitle={label}
         onClose={onClose}
@@ -69,7 +68,7 @@ export function PccSheet({ pcc: { id, code, label }, onClose }: PccSheetProps) {
   }
 
   return (
-    <Sheet visible title={code} subtitle={label} onClose={onClose}>
+    <Sheet title={code} subtitle={label} onClose={onClose}>
       <ErrorNotice error={setDefaultPcc.error} />
       {isDefault ? (
         <Notice tone="success" message={t('profile.pccs.isDefault')} />

@@ -81,7 +81,6 @@ export function OverrideSheet({
 
   return (
     <Sheet
-      visible
       title={t('ticketDetail.override.title')}
       subtitle={passenger && formatPassengerName(passenger.name)}
       hasUnsavedChanges={form.formState.isDirty}

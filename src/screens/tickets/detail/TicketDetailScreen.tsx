@@ -7,6 +7,7 @@ import {
   PageHeading,
   QueryState,
   Screen,
+  SheetPresence,
   useSnackbar,
 } from '../../../components';
 import { buildTripSummary } from '../../../documents';
@@ -141,13 +142,15 @@ export function TicketDetailScreen({
           </>
         )}
       </QueryState>
-      {editedTicketNumber !== undefined && (
-        <OverrideSheet
-          ticket={ticket}
-          ticketNumber={editedTicketNumber}
-          onClose={() => setEditedTicketNumber(undefined)}
-        />
-      )}
+      <SheetPresence>
+        {editedTicketNumber !== undefined && (
+          <OverrideSheet
+            ticket={ticket}
+            ticketNumber={editedTicketNumber}
+            onClose={() => setEditedTicketNumber(undefined)}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

@@ -77,7 +77,6 @@ export function EmailSheet({
 
   return (
     <Sheet
-      visible
       title={t('email.title')}
       subtitle={drafts.length > 0 ? attachments : undefined}
       hasUnsavedChanges={isDirty && unsentDrafts.length > 0}

@@ -9,30 +9,24 @@ import { PccChoices } from './PccChoices';
 import type { DayList } from './useDayList';
 
 interface FilterSheetProps {
-  visible: boolean;
   dayList: DayList;
   onClose: () => void;
 }
 
-export function PccSheet({ visible, dayList, onClose }: FilterSheetProps) {
+export function PccSheet({ dayList, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   function choosePcc(pcc: string) {
     dayList.choosePcc(pcc);
     onClose();
   }
   return (
-    <Sheet
-      visible={visible}
-      padded={false}
-      title={t('tickets.pcc.sheetTitle')}
-      onClose={onClose}
-    >
+    <Sheet padded={false} title={t('tickets.pcc.sheetTitle')} onClose={onClose}>
       <PccChoices selectedPcc={dayList.pcc} onChoose={choosePcc} />
     </Sheet>
   );
 }
 
-export function CalendarSheet({ visible, dayList, onClose }: FilterSheetProps) {
+export function CalendarSheet({ dayList, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const { today } = useMe();
   function chooseDate(date: string) {
@@ -41,7 +35,6 @@ export function CalendarSheet({ visible, dayList, onClose }: FilterSheetProps) {
   }
   return (
     <Sheet
-      visible={visible}
       padded={false}
       title={t('tickets.date.sheetTitle')}
       onClose={onClose}

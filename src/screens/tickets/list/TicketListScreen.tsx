@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { Button, PageHeading, Screen } from '../../../components';
+import {
+  Button,
+  PageHeading,
+  Screen,
+  SheetPresence,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useMe } from '../../../hooks/useMe';
 import { useTicketInvalidation } from '../../../hooks/useTickets';
@@ -136,16 +141,16 @@ export function TicketListScreen() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
-      <PccSheet
-        visible={openSheet === 'pccs'}
-        dayList={dayList}
-        onClose={closeSheet}
-      />
-      <CalendarSheet
-        visible={openSheet === 'calendar'}
-        dayList={dayList}
-        onClose={closeSheet}
-      />
+      <SheetPresence>
+        {openSheet === 'pccs' && (
+          <PccSheet dayList={dayList} onClose={closeSheet} />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {openSheet === 'calendar' && (
+          <CalendarSheet dayList={dayList} onClose={closeSheet} />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Screen } from '../../../components';
+import { Button, Notice, Screen, SheetPresence } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useSendEmail } from '../../../hooks/useEmails';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -101,14 +101,16 @@ export function PreviewScreen({ route }: RootScreenProps<'Preview'>) {
         selection={selection}
         onSelectAll={() => setExcludedNumbers([])}
       />
-      {isEmailSheetOpen && (
-        <EmailSheet
-          sourceState={sourceState}
-          selection={selection}
-          sendEmail={sendEmail}
-          onClose={() => setIsEmailSheetOpen(false)}
-        />
-      )}
+      <SheetPresence>
+        {isEmailSheetOpen && (
+          <EmailSheet
+            sourceState={sourceState}
+            selection={selection}
+            sendEmail={sendEmail}
+            onClose={() => setIsEmailSheetOpen(false)}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }
