@@ -80,7 +80,7 @@ test('agency details', async ({ page, signIn, capture }) => {
 
   await getButton(page, 'Close').click();
   await chooseOption(page, 'Currency', 'Nepalese rupee');
-  await getField(page, 'GSTIN').fill('27AAPFU0939F1ZO');
+  await getField(page, 'GSTIN').fill('07AAZCS0000A1ZO');
   await getButton(page, 'Save').click();
   await expect(
     page.getByText('One of these characters is wrong.'),

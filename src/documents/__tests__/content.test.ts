@@ -120,7 +120,7 @@ test("a segment's seats print once when they belong to no one passenger", () => 
 describe('the DGCA format', () => {
   test("prints the agency's IATA code and GSTIN", () => {
     expect(readText('dgca', {})).toContain(
-      'IATA 14300000 GSTIN 27AAPFU0939F1ZV',
+      'IATA 14300000 GSTIN 07AAZCS0000A1ZT',
     );
   });
 
