@@ -90,3 +90,16 @@ def test_time_at_an_unknown_airport_has_no_offset(receive_email):
 )
 def test_passenger_name_is_in_reading_order_without_titles(ticketed_name, expected_name):
     assert format_passenger_name(ticketed_name) == expected_name
+
+
+@pytest.mark.parametrize(
+    ("given_name", "expected_name"),
+    [("ASHAMRS", "Asha"), ("DEVMR", "Dev"), ("PRIYAMS", "Priya"), ("ROHANMSTR", "Rohan")],
+)
+def test_title_that_is_joined_to_the_given_name_is_left_out(given_name, expected_name):
+    assert format_passenger_name(f"RAO/{given_name}") == f"{expected_name} Rao"
+
+
+@pytest.mark.parametrize("given_name", ["Amr", "Shams", "Adams", "Williams"])
+def test_given_name_that_ends_like_a_title_is_kept(given_name):
+    assert format_passenger_name(f"RAO/{given_name.upper()}") == f"{given_name} Rao"

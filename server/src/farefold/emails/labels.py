@@ -7,6 +7,8 @@ from farefold.tickets.names import TITLES
 
 # "First name unknown" and "last name unknown" fill the missing part of a single name.
 NAME_PLACEHOLDERS = {"FNU", "LNU"}
+# Galileo joins the title to the given name: ASHAMRS. Short names end alike: AMR, SHAMS, ADAMS.
+JOINED_TITLE = re.compile(r"(?<=\w{2})(MRS|MSTR|MISS)$|(?<=\w{3})MR$|(?<=\w{4})(?<!WILLIA)MS$")
 PASSENGER_TYPE_LABELS = {"ADT": "Adult", "CHD": "Child", "INF": "Infant"}
 FLIGHT_STATUS_LABELS = {"pending": "Not yet confirmed", "cancelled": "Cancelled"}
 
@@ -17,8 +19,10 @@ def split_ticketed_name(ticketed_name: str) -> tuple[str, str]:
         ticketed_name.split("/", 1) if "/" in ticketed_name else ("", ticketed_name)
     )
     given_words = _split_words(given_name)
+    if given_words and not _is_title(given_words[-1]):
+        given_words[-1] = JOINED_TITLE.sub("", given_words[-1])
     # Only trailing words are titles: SHRI is part of the name in `SHRI RAM MR`.
-    while given_words and given_words[-1].rstrip(".").lower() in TITLES:
+    while given_words and _is_title(given_words[-1]):
         given_words.pop()
     return " ".join(given_words).title(), " ".join(_split_words(surname)).title()
 
@@ -64,6 +68,10 @@ def format_phone_url(phone: str) -> str | None:
 
 def format_website_url(website: str) -> str:
     return website if re.match("https?://", website, re.IGNORECASE) else f"https://{website}"
+
+
+def _is_title(word: str) -> bool:
+    return word.rstrip(".").lower() in TITLES
 
 
 def _split_words(text: str) -> list[str]:
