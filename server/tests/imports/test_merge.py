@@ -1,7 +1,9 @@
 import pytest
 
 from farefold.errors import InvalidFileError
+from farefold.tickets.service import record_email_outcome
 from tests.ticket_factories import (
+    TICKET_NUMBER,
     build_flat_fare,
     build_passenger,
     build_segment,
@@ -85,6 +87,77 @@ def test_record_without_optional_values_keeps_the_stored_ones(merge_records):
     assert (ticket["endorsement"], len(ticket["segments"])) == ("NON REF", 1)
 
 
+def test_record_without_conjunction_numbers_keeps_the_stored_ones(merge_records):
+    ticket = merge_records(
+        {"passengers": [ASHA | {"conjunction_ticket_numbers": ["0981234567899"]}]}, {}
+    )
+
+    assert ticket["passengers"][0]["conjunction_ticket_numbers"] == ["0981234567899"]
+
+
+def test_repeated_open_segments_stay_separate(merge_records):
+    outbound = {"carrier": "AI", "from_iata": "DEL", "to_iata": "BOM"}
+    inbound = {"carrier": "AI", "from_iata": "BOM", "to_iata": "DEL"}
+    segments = [outbound, inbound, outbound]
+
+    ticket = merge_records(
+        {"passengers": [ASHA], "segments": segments}, {"passengers": [KABIR], "segments": segments}
+    )
+
+    indexes = [[coupon["segment_index"] for coupon in p["coupons"]] for p in ticket["passengers"]]
+    assert indexes == [[0, 1, 2], [0, 1, 2]]
+
+
+@pytest.mark.parametrize("later_baggage", ["0PC", None])
+def test_segment_baggage_stays_with_the_passengers_of_its_record(merge_records, later_baggage):
+    ticket = merge_records(
+        {
+            "passengers": [ASHA | {"coupons": [{"segment_index": 0}]}],
+            "segments": [build_segment(baggage="25K")],
+        },
+        {"passengers": [KABIR], "segments": [build_segment(baggage=later_baggage)]},
+    )
+
+    segment_baggage = ticket["segments"][0]["baggage"]
+    baggage = [p["coupons"][0]["baggage"] or segment_baggage for p in ticket["passengers"]]
+    assert baggage == ["25K", later_baggage]
+
+
+def test_endorsements_of_two_records_are_both_kept(merge_records):
+    ticket = merge_records(
+        {"passengers": [ASHA], "endorsement": "NON REF"},
+        {"passengers": [KABIR], "endorsement": "CHD VALID WITH ADT"},
+    )
+
+    assert ticket["endorsement"] == "NON REF / CHD VALID WITH ADT"
+
+
+@pytest.mark.parametrize("field_name", ["endorsement", "tour_code", "fare_rules"])
+def test_terms_of_a_void_ticket_do_not_pass_to_its_successor(
+    merge_records, database, agent, field_name
+):
+    report_status(database, agent.agency_id, "void", ASHA["ticket_number"])
+
+    ticket = merge_records({"passengers": [ASHA], field_name: "OLD"}, {"passengers": [KABIR]})
+
+    assert ticket[field_name] is None
+
+
+def test_void_of_a_reissue_restores_the_old_endorsement(client, database, agent):
+    reissue = build_passenger(1, replaces_ticket_number=ASHA["ticket_number"])
+    create_ticket(database, agent.agency_id, endorsement="OLD")
+    ticket_id = create_ticket(database, agent.agency_id, passengers=[reissue], endorsement="NEW")
+
+    report_status(database, agent.agency_id, "void", reissue["ticket_number"])
+
+    assert fetch_ticket(client, agent, ticket_id)["endorsement"] == "OLD"
+
+
+def test_passenger_after_the_last_index_is_refused(merge_records):
+    with pytest.raises(InvalidFileError, match="index 10000"):
+        merge_records({"passengers": [ASHA | {"index": 9999}]}, {"passengers": [KABIR]})
+
+
 def test_one_passenger_records_keep_their_own_fares(merge_records):
     ticket = merge_records(
         {"passengers": [ASHA], "fare": build_flat_fare(5000)},
@@ -136,6 +209,27 @@ def test_split_moves_the_passenger_out_of_the_old_pnr(client, database, agent):
     create_ticket(database, agent.agency_id, pnr="EF34GH", passengers=[ASHA])
 
     assert list_indexes_and_names(fetch_ticket(client, agent, ticket_id)) == [(1, "RAO/KABIR MSTR")]
+
+
+def test_split_keeps_the_email_status(client, database, agent):
+    ticket_id = create_ticket(database, agent.agency_id, passengers=[ASHA, KABIR])
+    with database.write() as connection:
+        record_email_outcome(connection, agent.agency_id, ticket_id, [TICKET_NUMBER], "sent")
+
+    new_id = create_ticket(database, agent.agency_id, pnr="EF34GH", passengers=[ASHA])
+
+    assert fetch_ticket(client, agent, new_id)["passengers"][0]["email_status"] == "sent"
+
+
+def test_split_does_not_give_a_shared_seat_to_the_remaining_passenger(client, database, agent):
+    segments = [build_segment(seat="14A")]
+    ticket_id = create_ticket(
+        database, agent.agency_id, passengers=[ASHA, KABIR], segments=segments
+    )
+
+    create_ticket(database, agent.agency_id, pnr="EF34GH", passengers=[ASHA])
+
+    assert fetch_ticket(client, agent, ticket_id)["segments"][0]["seat"] is None
 
 
 def test_booking_whose_passengers_all_moved_is_removed(client, database, agent):

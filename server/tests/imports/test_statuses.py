@@ -117,3 +117,15 @@ def test_old_ticket_follows_the_status_of_its_reissue(
         report_status(database, agent.agency_id, kind, REISSUE_NUMBER)
 
     assert fetch_statuses(client, agent, ticket_id) == [expected_status]
+
+
+def test_reinstated_ticket_is_exchanged_when_its_conjunction_was_replaced(client, database, agent):
+    conjunction_number = "0981234567899"
+    passengers = [build_passenger(conjunction_ticket_numbers=[conjunction_number])]
+    ticket_id = create_ticket(database, agent.agency_id, passengers=passengers)
+    reissue = build_passenger(1, replaces_ticket_number=conjunction_number)
+    create_ticket(database, agent.agency_id, pnr="EF34GH", passengers=[reissue])
+
+    report_status(database, agent.agency_id, "reinstate", TICKET_NUMBER)
+
+    assert fetch_statuses(client, agent, ticket_id) == ["exchanged"]

@@ -1,5 +1,6 @@
 """What every parser returns, and the context that it receives."""
 
+import operator
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
@@ -26,6 +27,8 @@ class IssueEvent(BaseModel):
 
     kind: Literal["issue"] = "issue"
     ticket: SourceTicket
+    # The amount of an inclusive-tour fare is not for the traveller to see.
+    is_inclusive_tour: bool = Field(default=False, exclude_if=operator.not_)
 
 
 class StatusEvent(BaseModel):

@@ -1,19 +1,27 @@
 """Turns an issue record into a stored Ticket, or merges it into the one that exists."""
 
+from typing import Any
+
 from farefold.imports.merge_fares import assign_fare_groups, merge_fare_groups
 from farefold.imports.merge_segments import merge_segments, remove_unused_segments
+from farefold.imports.merge_terms import merge_terms_groups
 from farefold.orm import generate_id
 from farefold.tickets.schemas import Passenger, Segment
-from farefold.tickets.source import MAX_PASSENGER_COUNT, SourceTicket
+from farefold.tickets.source import MAX_PASSENGER_COUNT, MAX_PASSENGER_INDEX, SourceTicket
 from farefold.tickets.stored import FareGroup, StoredTicket
 
-RESTATABLE_FIELDS = ("tour_code", "endorsement", "fare_rules", "co2_kg")
+INHERITED_PASSENGER_FIELDS = (
+    "email",
+    "email_status",
+    "conjunction_ticket_numbers",
+    "replaces_ticket_number",
+)
 
 
 def create_stored_ticket(source: SourceTicket) -> StoredTicket:
     # `source` is already valid, and validating it again would take a third of an import's time.
     passengers = [Passenger.model_construct(**vars(passenger)) for passenger in source.passengers]
-    added_values = {
+    added_values: dict[str, Any] = {
         "id": generate_id(),
         "passengers": sorted(passengers, key=lambda passenger: passenger.index),
         "segments": [Segment.model_construct(**vars(segment)) for segment in source.segments],
@@ -28,6 +36,7 @@ def create_stored_ticket(source: SourceTicket) -> StoredTicket:
 
 def merge_ticket(stored: StoredTicket, incoming: StoredTicket) -> None:
     """Update `stored` by ticket number. A value that `incoming` lacks keeps its stored value."""
+    stored.terms_groups = merge_terms_groups(stored, incoming)
     incoming_numbers = {passenger.ticket_number for passenger in incoming.passengers}
     is_complete = all(p.ticket_number in incoming_numbers for p in stored.passengers)
     if is_complete:
@@ -41,18 +50,33 @@ def merge_ticket(stored: StoredTicket, incoming: StoredTicket) -> None:
         assign_fare_groups(stored, fare_groups)
         remove_unused_segments(stored)
     stored.issued_at = stored.issued_at or incoming.issued_at
-    for field_name in RESTATABLE_FIELDS:
-        if (value := getattr(incoming, field_name)) is not None:
-            setattr(stored, field_name, value)
+    if incoming.co2_kg is not None:
+        stored.co2_kg = incoming.co2_kg
 
 
 def remove_moved_passengers(stored: StoredTicket, incoming: StoredTicket) -> None:
     """Remove the tickets that a PNR split has moved from `stored` to `incoming`."""
-    moved = {(passenger.ticket_number, passenger.name) for passenger in incoming.passengers}
-    if not any((p.ticket_number, p.name) in moved for p in stored.passengers):
+    incoming_passengers = {(p.ticket_number, p.name): p for p in incoming.passengers}
+    remaining_passengers = []
+    for previous in stored.passengers:
+        if passenger := incoming_passengers.get((previous.ticket_number, previous.name)):
+            _inherit_missing_values(passenger, previous)
+        else:
+            remaining_passengers.append(previous)
+    if len(remaining_passengers) == len(stored.passengers):
         return
-    stored.passengers = [p for p in stored.passengers if (p.ticket_number, p.name) not in moved]
+    stored.passengers = remaining_passengers
     remove_unused_segments(stored)
+    if len(remaining_passengers) == 1:
+        # The segments' seats and meals were the whole party's, and would now read as one person's.
+        for segment in stored.segments:
+            segment.seat = segment.meal = None
+
+
+def _inherit_missing_values(passenger: Passenger, previous: Passenger) -> None:
+    for field_name in INHERITED_PASSENGER_FIELDS:
+        if not getattr(passenger, field_name):
+            setattr(passenger, field_name, getattr(previous, field_name))
 
 
 def _merge_passengers(stored: StoredTicket, incoming: StoredTicket) -> None:
@@ -60,15 +84,16 @@ def _merge_passengers(stored: StoredTicket, incoming: StoredTicket) -> None:
     for passenger in incoming.passengers:
         if previous := passengers.get(passenger.ticket_number):
             passenger.index = previous.index
-            passenger.email_status = previous.email_status
-            passenger.email = passenger.email or previous.email
-            passenger.replaces_ticket_number = (
-                passenger.replaces_ticket_number or previous.replaces_ticket_number
-            )
+            _inherit_missing_values(passenger, previous)
             if not incoming.segments:
                 passenger.coupons = previous.coupons
         else:
-            passenger.index = max((p.index for p in passengers.values()), default=-1) + 1
+            passenger.index = max(p.index for p in passengers.values()) + 1
+            if passenger.index > MAX_PASSENGER_INDEX:
+                raise ValueError(
+                    f"ticket {passenger.ticket_number} would get index {passenger.index}, "
+                    f"but the maximum is {MAX_PASSENGER_INDEX}"
+                )
         passengers[passenger.ticket_number] = passenger
     if len(passengers) > MAX_PASSENGER_COUNT:
         raise ValueError(

@@ -1,10 +1,11 @@
 """Merges the segments of two records of one Ticket, and keeps each coupon on its flight."""
 
+from collections.abc import Hashable, Sequence
 from datetime import date
 
 from farefold.tickets.schemas import Passenger, Segment, Ticket
 from farefold.tickets.source import Coupon
-from farefold.tickets.stored import list_flown_segments
+from farefold.tickets.stored import list_flown_segment_indexes
 
 FlightKey = tuple[str, str | None, str, str, date | None, str | None]
 
@@ -13,52 +14,63 @@ def merge_segments(stored: Ticket, incoming: Ticket) -> list[Segment]:
     """Return the segments of both records, and point the coupons of both at that list."""
     _assign_coupons(stored)
     _assign_coupons(incoming)
-    merged = list(stored.segments)
+    stored_keys, incoming_keys = _list_segment_keys(stored), _list_segment_keys(incoming)
+    segments = dict(zip(stored_keys, stored.segments, strict=True))
+    merged_keys = list(stored_keys)
     position = 0
-    for segment in incoming.segments:
-        keys = [_get_flight_key(merged_segment) for merged_segment in merged]
-        if _get_flight_key(segment) in keys:
-            position = keys.index(_get_flight_key(segment))
-            merged[position] = merged[position].model_copy(
-                update=segment.model_dump(exclude_none=True)
-            )
+    for key, segment in zip(incoming_keys, incoming.segments, strict=True):
+        if key in segments:
+            position = merged_keys.index(key)
+            segments[key] = segments[key].model_copy(update=segment.model_dump(exclude_none=True))
         else:
-            while position < len(merged) and _departs_first(merged[position], segment):
+            while position < len(merged_keys) and _departs_first(
+                segments[merged_keys[position]], segment
+            ):
                 position += 1
-            merged.insert(position, segment)
+            merged_keys.insert(position, key)
+            segments[key] = segment
         position += 1
-    _remap_coupons(stored.passengers, stored.segments, merged)
-    _remap_coupons(incoming.passengers, incoming.segments, merged)
-    return merged
+    _remap_coupons(stored.passengers, stored_keys, merged_keys)
+    _remap_coupons(incoming.passengers, incoming_keys, merged_keys)
+    return [segments[key] for key in merged_keys]
 
 
 def remove_unused_segments(ticket: Ticket) -> None:
-    flown_segments = list_flown_segments(ticket, ticket.passengers)
-    _remap_coupons(ticket.passengers, ticket.segments, flown_segments)
-    ticket.segments = flown_segments
+    flown_indexes = list_flown_segment_indexes(ticket, ticket.passengers)
+    _remap_coupons(ticket.passengers, range(len(ticket.segments)), flown_indexes)
+    ticket.segments = [ticket.segments[index] for index in flown_indexes]
 
 
 def _assign_coupons(ticket: Ticket) -> None:
-    """State the coupons that the record implies, because a merged Ticket implies other ones."""
+    """Move the record's allowances to its coupons, so that another record's cannot replace them."""
     has_one_passenger = len(ticket.passengers) == 1
     for passenger in ticket.passengers:
-        if passenger.coupons:
-            continue
-        for index, segment in enumerate(ticket.segments):
-            coupon = Coupon(segment_index=index, baggage=segment.baggage)
+        passenger.coupons = passenger.coupons or [
+            Coupon(segment_index=index) for index in range(len(ticket.segments))
+        ]
+        for coupon in passenger.coupons:
+            segment = ticket.segments[coupon.segment_index]
+            coupon.baggage = coupon.baggage or segment.baggage
             if has_one_passenger:
-                coupon.seat, coupon.meal = segment.seat, segment.meal
-                segment.seat = segment.meal = None
-            passenger.coupons.append(coupon)
+                coupon.seat, coupon.meal = coupon.seat or segment.seat, coupon.meal or segment.meal
+    for segment in ticket.segments:
+        segment.baggage = None
+        if has_one_passenger:
+            segment.seat = segment.meal = None
 
 
 def _remap_coupons(
-    passengers: list[Passenger], old_segments: list[Segment], new_segments: list[Segment]
+    passengers: list[Passenger], old_keys: Sequence[Hashable], new_keys: Sequence[Hashable]
 ) -> None:
-    indexes = {_get_flight_key(segment): index for index, segment in enumerate(new_segments)}
     for passenger in passengers:
         for coupon in passenger.coupons:
-            coupon.segment_index = indexes[_get_flight_key(old_segments[coupon.segment_index])]
+            coupon.segment_index = new_keys.index(old_keys[coupon.segment_index])
+
+
+def _list_segment_keys(ticket: Ticket) -> list[tuple[FlightKey, int]]:
+    """Number each flight's occurrences, because open segments on one route have equal values."""
+    flight_keys = [_get_flight_key(segment) for segment in ticket.segments]
+    return [(key, flight_keys[:index].count(key)) for index, key in enumerate(flight_keys)]
 
 
 def _get_flight_key(segment: Segment) -> FlightKey:

@@ -52,33 +52,39 @@ def delete_override(
     record_change(connection, caller.agency_id, "tickets")
 
 
-def carry_override_to_reissue(
-    connection: Connection, agency_id: str, ticket: Ticket, passenger: Passenger
+def create_initial_override(
+    connection: Connection,
+    agency_id: str,
+    ticket: Ticket,
+    passenger: Passenger,
+    *,
+    replaced_number: str | None,
+    hide_fare: bool,
 ) -> None:
-    """Copy `hide_fare` and `note`, but not the fee, from the ticket that `passenger` replaces."""
-    rows = connection.execute(
-        select(PassengerOverrideRow).where(
-            PassengerOverrideRow.agency_id == agency_id,
-            PassengerOverrideRow.ticket_number.in_(
-                [passenger.replaces_ticket_number, passenger.ticket_number]
-            ),
-        )
-    )
-    overrides = {row.ticket_number: row for row in rows}
-    replaced = overrides.get(passenger.replaces_ticket_number)
-    if passenger.ticket_number in overrides or not replaced:
-        return
-    if replaced.hide_fare or replaced.note:
+    """Give a new ticket `hide_fare` and the replaced ticket's override, except for its fee."""
+    note = ""
+    if replaced := _find_override(connection, agency_id, replaced_number):
+        hide_fare, note = hide_fare or replaced.hide_fare, replaced.note
+    if (hide_fare or note) and not _find_override(connection, agency_id, passenger.ticket_number):
         override = PassengerOverride(
             id=generate_id(),
             ticket_number=passenger.ticket_number,
             pnr=ticket.pnr,
             passenger_index=passenger.index,
-            hide_fare=replaced.hide_fare,
+            hide_fare=hide_fare,
             markup_value=None,
-            note=replaced.note,
+            note=note,
         )
         _insert_override(connection, agency_id, override)
+
+
+def _find_override(
+    connection: Connection, agency_id: str, ticket_number: str | None
+) -> PassengerOverride | None:
+    row = connection.execute(
+        select(PassengerOverrideRow).filter_by(agency_id=agency_id, ticket_number=ticket_number)
+    ).first()
+    return PassengerOverride.model_validate(row) if row else None
 
 
 def _insert_override(connection: Connection, agency_id: str, override: PassengerOverride) -> None:

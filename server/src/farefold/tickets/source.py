@@ -28,9 +28,12 @@ from farefold.fields import (
 from farefold.tickets.fares import Fare, add_fares
 
 MAX_PASSENGER_COUNT = 99
+MAX_PASSENGER_INDEX = 9999
 MAX_SEGMENT_COUNT = 64
+MAX_PARAGRAPH_LENGTH = 5000
 MIN_YEAR = 1990
 MAX_YEAR = 2099
+ENDORSEMENT_SEPARATOR = " / "
 
 
 def _convert_to_upper_case(value: object) -> object:
@@ -47,6 +50,15 @@ def _check_year(value: date) -> date:
     return value
 
 
+def _require_time_of_day(value: object) -> object:
+    """Refuse a bare date, which Pydantic would read as midnight. A blank value is unknown."""
+    if not isinstance(value, str) or ":" in value:
+        return value
+    if value.strip():
+        raise ValueError("the value has no time of day; write it as YYYY-MM-DDTHH:MM")
+    return None
+
+
 def _format_to_minute(value: datetime) -> str:
     return value.isoformat(timespec="minutes")
 
@@ -56,7 +68,9 @@ PassengerType = Annotated[Literal["ADT", "CHD", "INF"], BeforeValidator(_convert
 OptionalLine = Annotated[Line | None, BlankAsNone]
 # Sources write flight numbers, terminals and weights as JSON numbers as well as strings.
 OptionalLabel = Annotated[Annotated[Line, Field(coerce_numbers_to_str=True)] | None, BlankAsNone]
-OptionalParagraph = Annotated[Annotated[Paragraph, Field(max_length=5000)] | None, BlankAsNone]
+OptionalParagraph = Annotated[
+    Annotated[Paragraph, Field(max_length=MAX_PARAGRAPH_LENGTH)] | None, BlankAsNone
+]
 AirportCode = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern="^[A-Za-z]{3}$")
 ]
@@ -84,8 +98,8 @@ class SourceSegment(Schema):
     flight_no: OptionalLabel = None
     from_iata: AirportCode
     to_iata: AirportCode
-    dep: Annotated[AirportLocalTime | None, BlankAsNone] = None
-    arr: Annotated[AirportLocalTime | None, BlankAsNone] = None
+    dep: Annotated[AirportLocalTime | None, BeforeValidator(_require_time_of_day)] = None
+    arr: Annotated[AirportLocalTime | None, BeforeValidator(_require_time_of_day)] = None
     rbd: OptionalLine = None
     cabin: OptionalLine = None
     baggage: OptionalLabel = None
@@ -100,7 +114,7 @@ class SourceSegment(Schema):
 
 
 class SourcePassenger(Schema):
-    index: int = Field(ge=0, le=9999)
+    index: int = Field(ge=0, le=MAX_PASSENGER_INDEX)
     name: RequiredLine
     type: PassengerType
     ticket_number: TicketNumber
@@ -151,6 +165,13 @@ class SourceTicket(TicketHeader):
                         f"ticket {passenger.ticket_number} has a coupon with segment_index "
                         f"{coupon.segment_index}, but there are {len(self.segments)} segments"
                     )
+        return self
+
+    @model_validator(mode="after")
+    def remove_carrier_from_flight_numbers(self) -> Self:
+        for segment in self.segments:
+            if segment.flight_no and segment.flight_no.upper().startswith(segment.carrier):
+                segment.flight_no = segment.flight_no[len(segment.carrier) :].lstrip(" -") or None
         return self
 
     @model_validator(mode="after")

@@ -15,26 +15,39 @@ class FareGroup(Schema):
     fare: Fare
 
 
+class TermsGroup(Schema):
+    ticket_numbers: list[str]
+    endorsement: str | None = None
+    tour_code: str | None = None
+    fare_rules: str | None = None
+
+
 class StoredTicket(Ticket):
     """Holds no override, airport name or local time: those are added when the Ticket is read."""
 
     # Empty when fares are per passenger. A booking that was ticketed in several steps on one day
     # has one entry for each step, so that `fare` can leave out a step whose tickets were voided.
     shared_fares: list[FareGroup] = Field(default_factory=list)
+    # Likewise one entry for each step, and empty when one record states every ticket.
+    terms_groups: list[TermsGroup] = Field(default_factory=list)
+
+    def list_current_passengers(self) -> list[Passenger]:
+        """Return the passengers whose tickets are issued, or all of them when there is none."""
+        return [p for p in self.passengers if p.status == "issued"] or self.passengers
 
 
 def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
-    issued_passengers = [p for p in ticket.passengers if p.status == "issued"]
     inactive_statuses = [p.status for p in ticket.passengers if p.status != "issued"]
-    listed_passengers = issued_passengers or ticket.passengers
+    listed_passengers = ticket.list_current_passengers()
+    flown_indexes = list_flown_segment_indexes(ticket, listed_passengers)
     summary = {
         "id": ticket.id,
         "pnr": ticket.pnr,
         "lead_passenger": listed_passengers[0].name,
         "passenger_count": len({(p.name, p.type) for p in listed_passengers}),
-        "route": _format_route(list_flown_segments(ticket, listed_passengers)),
+        "route": _format_route([ticket.segments[index] for index in flown_indexes]),
         "ticket_count": len(ticket.passengers),
-        "issued_ticket_count": len(issued_passengers),
+        "issued_ticket_count": len(ticket.passengers) - len(inactive_statuses),
         "inactive_status": inactive_statuses[-1] if inactive_statuses else None,
         "email_status": _summarize_email_statuses(listed_passengers),
         "issued_at": ticket.issued_at,
@@ -46,11 +59,10 @@ def build_ticket_columns(ticket: StoredTicket) -> dict[str, Any]:
     }
 
 
-def list_flown_segments(ticket: Ticket, passengers: list[Passenger]) -> list[Segment]:
+def list_flown_segment_indexes(ticket: Ticket, passengers: list[Passenger]) -> list[int]:
     if not all(passenger.coupons for passenger in passengers):
-        return ticket.segments
-    indexes = {coupon.segment_index for passenger in passengers for coupon in passenger.coupons}
-    return [ticket.segments[index] for index in sorted(indexes)]
+        return list(range(len(ticket.segments)))
+    return sorted({coupon.segment_index for p in passengers for coupon in p.coupons})
 
 
 def _format_route(segments: list[Segment]) -> str:

@@ -92,6 +92,36 @@ def test_ambiguous_date_is_refused_with_the_expected_format():
     assert "write a date as YYYY-MM-DD" in get_refusal(TICKET.replace("2025-01-10", "10/01/2025"))
 
 
+def test_departure_without_a_time_is_refused():
+    segment = {"carrier": "AI", "from_iata": "DEL", "to_iata": "BOM", "dep": "2027-01-22"}
+
+    assert get_refusal(json.dumps(json.loads(TICKET) | {"segments": [segment]})) == (
+        "segments.0.dep: the value has no time of day; write it as YYYY-MM-DDTHH:MM"
+    )
+
+
+@pytest.mark.parametrize("flight_number", ["2134", 2134, "6E2134", "6e 2134", "6E-2134"])
+def test_flight_number_does_not_repeat_the_carrier(flight_number):
+    segment = {"carrier": "6E", "flight_no": flight_number, "from_iata": "DEL", "to_iata": "BOM"}
+
+    ticket = parse_ticket(json.dumps(json.loads(TICKET) | {"segments": [segment]}))
+
+    assert ticket["segments"][0]["flight_no"] == "2134"
+
+
+def test_null_equals_an_omitted_field():
+    ticket = json.loads(TICKET) | {"segments": None}
+    ticket["passengers"][0] |= {"status": None, "coupons": None}
+
+    assert parse_events(json.dumps(ticket)) == parse_events(TICKET)
+
+
+def test_repeated_key_is_refused():
+    ticket = replace_text(TICKET, '"pcc"', '"pnr": "EF34GH", "pcc"')
+
+    assert get_refusal(ticket) == "line 1, column 1: invalid JSON: an object repeats the key 'pnr'"
+
+
 def test_fare_that_does_not_sum_is_refused_with_both_sums():
     assert get_refusal(replace_text(TICKET, "4910.00", "4900")) == (
         "fare: base, taxes, gst and ob_fees sum to 4910.00, but total is 4900.00"

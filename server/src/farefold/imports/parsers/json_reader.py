@@ -3,6 +3,7 @@
 import codecs
 import json
 import re
+from collections import Counter
 from decimal import Decimal
 from typing import BinaryIO
 
@@ -11,8 +12,23 @@ from farefold.errors import InvalidFileError
 # The buffer holds this much text beyond the offset, so that any valid ticket is in it whole.
 MAX_VALUE_LENGTH = 1_000_000
 ENCODING_SIGNATURE_LENGTH = 4
+MAX_QUOTED_KEY_LENGTH = 40
 TOKEN_START = re.compile(r"\S")
-DECODER = json.JSONDecoder(parse_float=Decimal)
+
+
+class RepeatedKeyError(Exception):
+    """An object has one key twice, so that one of the two values would be lost."""
+
+
+def _build_object(pairs: list[tuple[str, object]]) -> dict[str, object]:
+    """Leave out null values, so that a null field has the default of an omitted one."""
+    if len(dict(pairs)) < len(pairs):
+        [(key, _)] = Counter(key for key, _ in pairs).most_common(1)
+        raise RepeatedKeyError(f"an object repeats the key {key[:MAX_QUOTED_KEY_LENGTH]!r}")
+    return {key: value for key, value in pairs if value is not None}
+
+
+DECODER = json.JSONDecoder(parse_float=Decimal, object_pairs_hook=_build_object)
 
 
 class JsonReader:
@@ -48,6 +64,8 @@ class JsonReader:
                 raise self.build_error("the ticket is too large") from None
             self._offset = error.pos
             raise self.build_error(error.msg) from None
+        except RepeatedKeyError as error:
+            raise self.build_error(str(error)) from None
         except RecursionError:
             raise self.build_error("the value is nested too deeply") from None
         except (ValueError, ArithmeticError):

@@ -1,6 +1,11 @@
 """The fare of an AIR, which applies to each of its passengers. The net fare (KN-) is never read."""
 
-from farefold.imports.parsers.air.layout import FARE, ISSUE_INDICATOR, TaxEntry
+from farefold.imports.parsers.air.layout import (
+    FARE,
+    ISSUE_INDICATOR,
+    NEGOTIATED_FARE_TYPE,
+    TaxEntry,
+)
 from farefold.imports.parsers.air.record import Record
 from farefold.imports.parsers.gds import fares
 from farefold.imports.parsers.gds.lines import Line
@@ -10,6 +15,7 @@ from farefold.tickets.fares import Fare, Tax
 TAX_PREFIX_BY_FARE_PREFIX = {"KS-": "KST", "K-": "KFT"}
 REISSUE_INDICATOR = "R"
 PAID_INDICATOR = "O"
+INCLUSIVE_TOUR_TYPE = "IT"
 
 
 def parse_fare(record: Record, *, has_original_issue: bool) -> Fare:
@@ -21,6 +27,11 @@ def parse_fare(record: Record, *, has_original_issue: bool) -> Fare:
         collection = fare_line.read_amount(FARE.total_amount)
         return fares.build_exchange_fare(fare_line, currency, collection, taxes)
     return fares.build_first_issue_fare(fare_line, FARE, taxes)
+
+
+def has_inclusive_tour_fare(record: Record) -> bool:
+    fare_types = [line.read(NEGOTIATED_FARE_TYPE) for line in record.list_lines("SIA")]
+    return INCLUSIVE_TOUR_TYPE in fare_types
 
 
 def _select_fare_lines(record: Record) -> tuple[Line, Line | None]:

@@ -91,6 +91,7 @@ class FareBasisEntry:
     DESIGNATOR = Field("ticket designator", WIDTH, 15)
 
 
+NEGOTIATED_FARE_TYPE = Field("negotiated fare type", element=2)
 ISSUE_INDICATOR = Field("issue indicator", 0, 1, element=0)
 FARE = FareLayout(
     base_currency=Field("base currency", 1, 4, element=0),

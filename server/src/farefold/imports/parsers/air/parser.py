@@ -4,6 +4,7 @@ import re
 from typing import Literal
 
 from farefold.imports.events import ImportEvent, IssueEvent, ParseContext, SkipEvent, StatusEvent
+from farefold.imports.parsers.air.fares import has_inclusive_tour_fare
 from farefold.imports.parsers.air.layout import Amd, Booking, Dates, Header
 from farefold.imports.parsers.air.passengers import (
     parse_passenger,
@@ -38,7 +39,8 @@ def parse_record(lines: list[Line], context: ParseContext) -> ImportEvent:
             return SkipEvent(reason="EMD or MCO only")
         raise record.header.build_error("the record has no ticket (T-) line")
     if kind == "issue":
-        return IssueEvent(ticket=_parse_ticket(record, lines))
+        ticket = _parse_ticket(record, lines)
+        return IssueEvent(ticket=ticket, is_inclusive_tour=has_inclusive_tour_fare(record))
     ticket_numbers = dict.fromkeys(read_ticket_numbers(line)[0] for line in ticket_lines)
     return StatusEvent(kind=kind, ticket_numbers=list(ticket_numbers))
 

@@ -8,7 +8,7 @@ from farefold.imports.parsers.air.layout import ARRIVAL_TERMINAL_BY_VERSION, Hea
 from farefold.imports.parsers.gds.lines import Line
 
 # FOI (a passport number) is listed so that it is not read as FO.
-PREFIX = re.compile(r"AMD|MUC1A|K[FS]T|KS-|SSR|TMC|FOI|F[EOT]|[ADHIKMRSTXY]-")
+PREFIX = re.compile(r"AMD|MUC1A|K[FS]T|KS-|SIA|SSR|TMC|FOI|F[EOT]|[ADHIKMRSTXY]-")
 PASSENGER_PREFIX = "I-"
 GROUP_NAME_PREFIX = "I-GRP"
 # A marker that is cut to EN still follows every data line.

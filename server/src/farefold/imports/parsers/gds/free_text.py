@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 
 from farefold.imports.parsers.gds.lines import Line
+from farefold.tickets.source import ENDORSEMENT_SEPARATOR
 
 EMAIL = re.compile(r"[\w.+'-]{1,64}@[A-Z0-9-]{1,63}(?:\.[A-Z0-9-]{1,63})+", re.ASCII | re.I)
 SSR_EMAIL_ESCAPES = {"//": "@", "..": "_", "./": "-"}
@@ -13,7 +14,6 @@ PASSPORT_NUMBER = re.compile(
 # A ticket number with its check digit has 14 digits, so it is not masked.
 CARD_NUMBER_PATTERN = r"\d{15,19}"
 MASK = "***"
-ENDORSEMENT_SEPARATOR = " / "
 
 
 def match_email(text: str) -> str | None:
