@@ -27,11 +27,8 @@ class DatabaseConfig(BaseSettings):
     def refuse_unsupported_database_url(cls, database_url: str) -> str:
         with suppress(ArgumentError, ValueError):
             url = make_url(database_url)
-            is_sqlite_file = url.drivername == "sqlite" and url.database not in {
-                None,
-                "",
-                ":memory:",
-            }
+            has_file = bool(url.database) and url.database != ":memory:"
+            is_sqlite_file = url.drivername == "sqlite" and has_file
             if is_sqlite_file or url.get_backend_name() in {"postgresql", "postgres"}:
                 return database_url
         raise ValueError("must be sqlite:///PATH or postgresql://USER:PASSWORD@HOST/DATABASE")
