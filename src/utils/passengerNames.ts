@@ -5,6 +5,9 @@ const TITLES = new Set(
 );
 // "First name unknown" and "last name unknown" fill the missing part of a single name.
 const PLACEHOLDERS = new Set(['FNU', 'LNU']);
+// Galileo joins the title to the given name: ASHAMRS. Short names end alike: AMR, SHAMS, ADAMS.
+const JOINED_TITLE =
+  /(?<=\w{2})(MRS|MSTR|MISS)$|(?<=\w{3})MR$|(?<=\w{4})(?<!WILLIA)MS$/;
 
 export interface NameParts {
   surname: string;
@@ -32,11 +35,18 @@ export function parseTicketedName(ticketedName: string): NameParts {
   const slashIndex = ticketedName.indexOf('/');
   const surnameWords = splitWords(ticketedName.slice(0, slashIndex + 1));
   const givenWords = splitWords(ticketedName.slice(slashIndex + 1));
+  const hasSeparateTitle = isTitle(givenWords.at(-1) ?? '');
   // Only trailing words are titles: SHRI is part of the name in "SHRI RAM MR".
   while (isTitle(givenWords.at(-1) ?? '')) {
     givenWords.pop();
   }
-  return { surname: surnameWords.join(' '), givenName: givenWords.join(' ') };
+  const givenName = givenWords.join(' ');
+  return {
+    surname: surnameWords.join(' '),
+    givenName: hasSeparateTitle
+      ? givenName
+      : givenName.replace(JOINED_TITLE, ''),
+  };
 }
 
 /** Formats "RAO/ASHA MS" as "Asha Rao". */
