@@ -139,6 +139,14 @@ for (const format of FORMATS) {
       });
     });
 
+    test('of a one-passenger round trip with both banners is one page', async ({
+      printFixture,
+    }) => {
+      const { pages } = await printFixture('banners-wide-logo', format);
+
+      expect(pages).toHaveLength(1);
+    });
+
     test('prints a total in lakhs with the rupee sign', async ({
       printFixture,
     }) => {
@@ -148,14 +156,6 @@ for (const format of FORMATS) {
     });
   });
 }
-
-test('a separate round trip with both banners is one page', async ({
-  printFixture,
-}) => {
-  const { pages } = await printFixture('banners-wide-logo', 'separate');
-
-  expect(pages).toHaveLength(1);
-});
 
 test('each passenger starts a page of the DGCA PDF', async ({
   printFixture,

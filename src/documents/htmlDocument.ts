@@ -12,15 +12,14 @@ const CONTENT_SECURITY_POLICY = trustHtml(
 );
 
 // With banners, notices or a timeline, a round trip fits on one page only when it is set smaller.
+// Banners on a dense format apply the scale twice.
 const DENSE_SCALE = 0.9;
 const DENSE_FORMATS: DocumentFormat[] = ['itinerary', 'dgca'];
 
 function selectScale({ images }: Branding, format: DocumentFormat): number {
-  const isDense =
-    DENSE_FORMATS.includes(format) ||
-    images.headerBanner ||
-    images.footerBanner;
-  return isDense ? DENSE_SCALE : 1;
+  const formatScale = DENSE_FORMATS.includes(format) ? DENSE_SCALE : 1;
+  const hasBanner = images.headerBanner || images.footerBanner;
+  return hasBanner ? formatScale * DENSE_SCALE : formatScale;
 }
 
 // A rule holds each image once, however many sheets repeat it: nine sheets with three 1 MB images
