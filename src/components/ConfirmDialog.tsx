@@ -4,6 +4,7 @@ import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
 import { Button } from './Button';
 import { IconCircle } from './Circle';
@@ -16,11 +17,11 @@ export interface DialogQuestion {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  icon?: IconName;
+  icon: IconName;
   destructive?: boolean;
 }
 
-interface DialogOverlayProps extends DialogQuestion {
+export interface DialogOverlayProps extends DialogQuestion {
   onConfirm: () => void;
   onCancel: () => void;
   busy?: boolean;
@@ -45,6 +46,7 @@ export function DialogOverlay({
 }: DialogOverlayProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  useAnnouncement(title);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -60,13 +62,11 @@ export function DialogOverlay({
           style={[styles.dialog, { backgroundColor: colors.surface }]}
           contentContainerStyle={styles.content}
         >
-          {icon && (
-            <IconCircle
-              icon={icon}
-              size={48}
-              tone={destructive ? 'error' : 'primary'}
-            />
-          )}
+          <IconCircle
+            icon={icon}
+            size={48}
+            tone={destructive ? 'error' : 'primary'}
+          />
           <Text role="heading" variant="section">
             {title}
           </Text>
@@ -94,8 +94,8 @@ export function DialogOverlay({
 }
 
 /**
- * Never render it inside a `Sheet`: when nested modals close together, iOS can leave the outer one
- * presented, and it then blocks every touch.
+ * Inside a `Sheet`, use its `dialog` instead: when nested modals close together, iOS can leave the
+ * outer one presented, and it then blocks every touch.
  */
 export function ConfirmDialog({
   visible,

@@ -13,7 +13,11 @@ import Animated, { css, FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TRANSITION_DURATION_MS, useAppTheme } from '../theme';
-import { DialogOverlay, type DialogQuestion } from './ConfirmDialog';
+import {
+  DialogOverlay,
+  type DialogOverlayProps,
+  type DialogQuestion,
+} from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { SheetPanel } from './SheetPanel';
@@ -29,6 +33,8 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Replaces the question about discarding changes. */
   closeQuestion?: DialogQuestion;
+  /** A confirmation that covers the sheet. */
+  dialog?: DialogOverlayProps;
   /** Set to false for rows, which bring their own margin. */
   padded?: boolean;
   /** Stays in view below the scrolling content and above the keyboard. */
@@ -43,6 +49,7 @@ export function Sheet({
   onClose,
   hasUnsavedChanges = false,
   closeQuestion = getDiscardQuestion(),
+  dialog,
   padded = true,
   footer,
   children,
@@ -52,7 +59,15 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isClosing = useIsSheetClosing();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const keepOpen = () => setIsAskingToDiscard(false);
+  const closeDialog: DialogOverlayProps = {
+    ...closeQuestion,
+    onConfirm: () => {
+      setIsAskingToDiscard(false);
+      onClose();
+    },
+    onCancel: () => setIsAskingToDiscard(false),
+  };
+  const shownDialog = isAskingToDiscard ? closeDialog : dialog;
 
   function requestClose() {
     if (hasUnsavedChanges && !isClosing) {
@@ -68,7 +83,11 @@ export function Sheet({
         <Text role="heading" variant="section">
           {title}
         </Text>
-        {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text color="secondaryText" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       <IconButton
         filled
@@ -85,7 +104,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={isAskingToDiscard ? keepOpen : requestClose}
+      onRequestClose={shownDialog?.onCancel ?? requestClose}
     >
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView
@@ -105,7 +124,7 @@ export function Sheet({
           />
         </Animated.View>
         <KeyboardAvoidingView
-          aria-hidden={isAskingToDiscard}
+          aria-hidden={Boolean(shownDialog)}
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={styles.frame}
@@ -138,16 +157,7 @@ export function Sheet({
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </SheetPanel>
         </KeyboardAvoidingView>
-        {isAskingToDiscard && (
-          <DialogOverlay
-            {...closeQuestion}
-            onConfirm={() => {
-              setIsAskingToDiscard(false);
-              onClose();
-            }}
-            onCancel={keepOpen}
-          />
-        )}
+        {shownDialog && !isClosing && <DialogOverlay {...shownDialog} />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -187,7 +197,7 @@ const styles = StyleSheet.create({
   },
   aboveFooter: { paddingBottom: 8 },
   footer: {
-    gap: 8,
+    gap: 12,
     paddingHorizontal: spacing.page,
     paddingTop: 12,
     paddingBottom: 16,

@@ -18,10 +18,18 @@ const IsClosingContext = createContext(false);
 export function SheetPresence({ children }: { children: ReactNode }) {
   const exitDurationMs = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   const [lastSheet, setLastSheet] = useState(children);
-  if (children && children !== lastSheet) {
+  const [wasOpen, setWasOpen] = useState(Boolean(children));
+  // A sheet that reopens before it has slid out starts with fresh state.
+  const [openCount, setOpenCount] = useState(0);
+  const isOpen = Boolean(children);
+  const isClosing = !isOpen && Boolean(lastSheet);
+  if (isOpen && children !== lastSheet) {
     setLastSheet(children);
   }
-  const isClosing = !children && Boolean(lastSheet);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    setOpenCount(isOpen ? openCount + 1 : openCount);
+  }
 
   useEffect(() => {
     if (isClosing) {
@@ -30,7 +38,11 @@ export function SheetPresence({ children }: { children: ReactNode }) {
     }
   }, [isClosing, exitDurationMs]);
 
-  return <IsClosingContext value={isClosing}>{lastSheet}</IsClosingContext>;
+  return (
+    <IsClosingContext key={openCount} value={isClosing}>
+      {lastSheet}
+    </IsClosingContext>
+  );
 }
 
 export function useIsSheetClosing(): boolean {

@@ -11,6 +11,7 @@ import { ConfirmDialog, type DialogQuestion } from './ConfirmDialog';
 export function getDiscardQuestion(): DialogQuestion {
   return {
     destructive: true,
+    icon: 'pencil-off-outline',
     title: i18n.t('common.discard.title'),
     message: i18n.t('common.discard.message'),
     confirmLabel: i18n.t('common.discard.confirm'),

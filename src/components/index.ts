@@ -3,7 +3,7 @@ export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { Avatar, IconCircle } from './Circle';
-export { ConfirmDialog } from './ConfirmDialog';
+export { ConfirmDialog, type DialogOverlayProps } from './ConfirmDialog';
 export { FieldCard } from './FieldCard';
 export { FieldError } from './FieldError';
 export { FormScreen } from './FormScreen';

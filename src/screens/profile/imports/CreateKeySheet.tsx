@@ -39,6 +39,7 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
         subtitle={label}
         hasUnsavedChanges
         closeQuestion={{
+          icon: 'key-outline',
           title: t('imports.keys.closeTitle'),
           message: t('imports.keys.closeMessage'),
           confirmLabel: t('imports.keys.closeConfirm'),

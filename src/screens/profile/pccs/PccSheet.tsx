@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  type DialogOverlayProps,
   ErrorNotice,
   Notice,
   Sheet,
-  Text,
   useSnackbar,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
@@ -33,42 +33,26 @@ export function PccSheet({ pcc: { id, code, label }, onClose }: PccSheetProps) {
     showSnackbar(t(`profile.pccs.${outcome}`, { code }));
   }
 
-  if (isConfirmingRemoval) {
-    return (
-      <Sheet
-        title={t('profile.pccs.removeTitle', { code })}
-        subtitle={label}
-        onClose={onClose}
-        footer={
-          <>
-            <Button
-              variant="danger"
-              label={t('profile.pccs.removeConfirm')}
-              busy={removePcc.isPending}
-              disabled={!isOnline}
-              onPress={() =>
-                removePcc.mutate(id, {
-                  onSuccess: () => closeWithMessage('removed'),
-                })
-              }
-            />
-            <Button
-              variant="text"
-              label={t('common.cancel')}
-              disabled={removePcc.isPending}
-              onPress={() => setIsConfirmingRemoval(false)}
-            />
-          </>
-        }
-      >
-        <Text>{t('profile.pccs.removeMessage')}</Text>
-        <ErrorNotice error={removePcc.error} />
-      </Sheet>
-    );
-  }
+  const removalDialog: DialogOverlayProps = {
+    destructive: true,
+    icon: 'trash-can-outline',
+    title: t('profile.pccs.removeTitle', { code }),
+    message: t('profile.pccs.removeMessage'),
+    confirmLabel: t('profile.pccs.removeConfirm'),
+    busy: removePcc.isPending,
+    error: removePcc.error,
+    onConfirm: () =>
+      removePcc.mutate(id, { onSuccess: () => closeWithMessage('removed') }),
+    onCancel: () => setIsConfirmingRemoval(false),
+  };
 
   return (
-    <Sheet title={code} subtitle={label} onClose={onClose}>
+    <Sheet
+      dialog={isConfirmingRemoval ? removalDialog : undefined}
+      title={code}
+      subtitle={label}
+      onClose={onClose}
+    >
       <ErrorNotice error={setDefaultPcc.error} />
       {isDefault ? (
         <Notice tone="success" message={t('profile.pccs.isDefault')} />

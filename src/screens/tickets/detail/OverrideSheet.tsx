@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  type DialogOverlayProps,
   ErrorNotice,
   QueryState,
   Sheet,
@@ -22,7 +23,6 @@ import { normalizeLine } from '../../../utils/fieldRules';
 import { parseMarkup } from '../../../utils/markupRules';
 import { formatPassengerName } from '../../../utils/passengerNames';
 import { OverrideFields, type OverrideValues } from './OverrideFields';
-import { ResetConfirmation } from './ResetConfirmation';
 
 interface OverrideSheetProps {
   /** Undefined offline, when the form keeps its input and the passenger's data is cleared. */
@@ -79,35 +79,44 @@ export function OverrideSheet({
     finish(t('ticketDetail.override.saved'));
   });
 
+  function buildResetDialog(overrideId: string): DialogOverlayProps {
+    return {
+      destructive: true,
+      icon: 'restore',
+      title: t('ticketDetail.override.resetTitle'),
+      message: t('ticketDetail.override.resetMessage'),
+      confirmLabel: t('ticketDetail.override.resetConfirm'),
+      busy: deleteOverride.isPending,
+      error: deleteOverride.error,
+      onConfirm: () =>
+        deleteOverride.mutate(overrideId, {
+          onSuccess: () => finish(t('ticketDetail.override.wasReset')),
+        }),
+      onCancel: () => setIsConfirmingReset(false),
+    };
+  }
+
   return (
     <Sheet
       title={t('ticketDetail.override.title')}
       subtitle={passenger && formatPassengerName(passenger.name)}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
+      dialog={
+        override && isConfirmingReset
+          ? buildResetDialog(override.id)
+          : undefined
+      }
       footer={
-        override && isConfirmingReset ? (
-          <ResetConfirmation
-            busy={deleteOverride.isPending}
-            error={deleteOverride.error}
-            onConfirm={() =>
-              deleteOverride.mutate(override.id, {
-                onSuccess: () => finish(t('ticketDetail.override.wasReset')),
-              })
-            }
-            onCancel={() => setIsConfirmingReset(false)}
+        <>
+          <ErrorNotice error={saveOverride.error} />
+          <Button
+            label={t('common.save')}
+            busy={saveOverride.isPending}
+            disabled={!isReady}
+            onPress={form.formState.isDirty ? submit : onClose}
           />
-        ) : (
-          <>
-            <ErrorNotice error={saveOverride.error} />
-            <Button
-              label={t('common.save')}
-              busy={saveOverride.isPending}
-              disabled={!isReady}
-              onPress={form.formState.isDirty ? submit : onClose}
-            />
-          </>
-        )
+        </>
       }
     >
       <QueryState
@@ -123,7 +132,7 @@ export function OverrideSheet({
           />
         )}
       </QueryState>
-      {override && !isConfirmingReset && (
+      {override && (
         <Button
           variant="text"
           icon="restore"
