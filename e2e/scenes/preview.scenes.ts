@@ -37,6 +37,19 @@ test('preview loading', async ({ page, signIn, capture }) => {
   await capture('preview-loading');
 });
 
+test('preview failures', async ({ page, signIn, device, capture }) => {
+  await page.route('**/api/uploads/*', route => route.abort());
+  await signIn('agent');
+  await openBooking(page, BOOKINGS.family.pnr);
+  await getButton(page, 'Generate').click();
+  await expect(page.getByText("The preview didn't load")).toBeVisible();
+  await capture('preview-error');
+
+  await device.setOnline(false);
+  await expect(page.getByText("The preview didn't load")).toBeHidden();
+  await capture('preview-offline');
+});
+
 test('PDF creation', async ({ page, signIn, device, capture }) => {
   await signIn('agent');
   await openPreview(page, BOOKINGS.international.pnr);

@@ -14,7 +14,10 @@ const DETAIL_URL_PATTERN = /\/api\/tickets\/[0-9a-f-]{36}$/;
 async function scrollToSection(page: Page, title: string): Promise<void> {
   await page
     .getByRole('heading', { name: title, exact: true })
-    .evaluate(heading => heading.scrollIntoView());
+    .evaluate(heading => {
+      heading.style.scrollMarginTop = '16px';
+      heading.scrollIntoView();
+    });
 }
 
 test('family', async ({ page, signIn, capture }) => {
@@ -61,6 +64,11 @@ test('passenger options', async ({ page, signIn, capture }) => {
   await getField(page, 'Note').fill('Wheelchair booked at both airports');
   await capture('detail-override-sheet', { isMain: true });
 
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await capture('detail-override-discard', { isMain: true });
+
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save').click();
   await expect(page.getByText('Passenger options saved')).toBeVisible();
   await capture('detail-override-applied');
@@ -92,6 +100,14 @@ test('ticket detail failures', async ({ page, signIn, capture }) => {
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Back to tickets')).toBeVisible();
   await capture('detail-not-found');
+});
+
+test('ticket detail offline', async ({ page, signIn, device, capture }) => {
+  await signIn('agent');
+  await openBooking(page, BOOKINGS.family.pnr);
+  await device.setOnline(false);
+  await expect(getButton(page, 'Generate')).toBeHidden();
+  await capture('detail-offline');
 });
 
 test('nine passengers', async ({ page, signIn, capture }) => {

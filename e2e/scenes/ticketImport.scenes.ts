@@ -41,6 +41,11 @@ test('ticket import with a key', async ({
   const key = await createImportKey(page, 'Back-office PC');
   await capture('import-key-created', { isMain: true });
 
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Have you saved the key?')).toBeVisible();
+  await capture('import-key-unsaved');
+
+  await page.keyboard.press('Escape');
   await getButton(page, 'Done').click();
   const oneWay = await readRecord('air/one_way.air');
   await uploadFile(apiServer.url, key, 'AIR_0412.txt', oneWay);

@@ -1,3 +1,4 @@
+import type { Me } from '../../src/services/api/types';
 import {
   BOOKINGS,
   buildSourceTicket,
@@ -61,6 +62,21 @@ test('no PCC', async ({ page, signIn, capture }) => {
   await capture('tickets-no-pcc');
 });
 
+test('no PCC for an agent', async ({
+  page,
+  signIn,
+  createApiClient,
+  capture,
+}) => {
+  const api = await createApiClient('admin');
+  for (const pcc of (await api.get<Me>('/me')).data.pccs) {
+    await api.delete(`/pccs/${pcc.id}`);
+  }
+  await signIn('agent');
+  await expect(page.getByText('Ask your administrator')).toBeVisible();
+  await capture('tickets-no-pcc-agent');
+});
+
 test('no default PCC', async ({ page, signIn, capture }) => {
   await signIn('agentWithoutPcc');
   await expect(page.getByText('Choose a PCC')).toBeVisible();
@@ -102,4 +118,12 @@ test('search', async ({ page, signIn, capture }) => {
   await searchFor(page, 'Name', 'rao');
   await expect(page.getByText(/bookings found/)).toBeVisible();
   await capture('search-matches', { isMain: true });
+});
+
+test('failed search', async ({ page, signIn, capture }) => {
+  await page.route('**/api/tickets/search?*', route => route.abort());
+  await signIn('agent');
+  await searchFor(page, 'Name', 'rao');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture('search-error');
 });
