@@ -78,7 +78,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radius.pill, borderWidth: 1 },
+  chip: { maxWidth: 240, borderRadius: radius.pill, borderWidth: 1 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

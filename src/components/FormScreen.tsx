@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../hooks/useConnectivity';
 import { Button } from './Button';
@@ -39,7 +39,6 @@ export function FormScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const scrollRef = useRef<ScrollView>(null);
 
   // Leaves after the render that has switched the guard off.
   useEffect(() => {
@@ -48,34 +47,28 @@ export function FormScreen({
     }
   }, [isSuccess, navigation]);
 
-  useEffect(() => {
-    if (error) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-  }, [error]);
-
   return (
     <Screen
       title={title}
-      scrollRef={scrollRef}
       footer={
-        <Button
-          icon={submitIcon}
-          label={submitLabel ?? t('common.save')}
-          busy={isPending}
-          disabled={!isOnline || isSuccess || submitDisabled}
-          onPress={onSubmit}
-          style={styles.submit}
-        />
+        <View style={styles.footer}>
+          <ErrorNotice error={error} />
+          <Button
+            icon={submitIcon}
+            label={submitLabel ?? t('common.save')}
+            busy={isPending}
+            disabled={!isOnline || isSuccess || submitDisabled}
+            onPress={onSubmit}
+          />
+        </View>
       }
     >
       <UnsavedChangesGuard when={isDirty && !isSuccess} />
-      <ErrorNotice error={error} />
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  submit: { flex: 1 },
+  footer: { flex: 1, gap: 12 },
 });

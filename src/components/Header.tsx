@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '../theme';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useAppTheme,
+} from '../theme';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -50,7 +55,7 @@ export function Header({ title, action }: HeaderProps) {
           role={hasTitle ? 'heading' : undefined}
           variant="section"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.title}
         >
           {title ?? t('common.appName')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { LIMITED_FONT_SCALE, spacing } from '../theme';
 import { Text } from './Text';
 
 interface HeadingProps {
@@ -20,10 +20,20 @@ function Heading({
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <Text role="heading" variant={variant}>
+        <Text
+          role="heading"
+          variant={variant}
+          maxFontSizeMultiplier={
+            variant === 'heading' ? LIMITED_FONT_SCALE : undefined
+          }
+        >
           {title}
         </Text>
-        {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text color="secondaryText" numberOfLines={action ? 3 : undefined}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {action}
     </View>

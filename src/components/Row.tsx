@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Keeps the subtitle on one line, for text that users enter, such as an email address. */
+  truncatesSubtitle?: boolean;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon, for example with an avatar. */
@@ -23,6 +25,7 @@ interface RowContentProps {
 function RowContent({
   title,
   subtitle,
+  truncatesSubtitle = false,
   icon,
   tone,
   leading = icon && <IconCircle icon={icon} tone={tone} />,
@@ -37,7 +40,11 @@ function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="footnote" color="secondaryText">
+          <Text
+            variant="footnote"
+            color="secondaryText"
+            numberOfLines={truncatesSubtitle ? 1 : undefined}
+          >
             {subtitle}
           </Text>
         ) : null}

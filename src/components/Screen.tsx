@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -26,7 +26,6 @@ interface ScreenProps {
   hasHeader?: boolean;
   /** Set to false when `children` scroll by themselves; they then get no margin. */
   scrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
   /** A row of actions that stays in view, above the keyboard. */
@@ -40,7 +39,6 @@ export function Screen({
   headerAction,
   hasHeader = true,
   scrollable = true,
-  scrollRef,
   refreshControl,
   contentStyle,
   footer,
@@ -68,7 +66,6 @@ export function Screen({
       <View style={styles.fill}>
         {scrollable ? (
           <ScrollView
-            ref={scrollRef}
             // A hardware keyboard can then scroll content that has no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, useAppTheme } from '../theme';
+import {
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  useAppTheme,
+} from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,6 +53,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               centered
               variant="label"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               color={isSelected ? 'onPrimary' : 'secondaryText'}
               style={styles.label}
             >

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radius } from '../theme';
+import { radius, spacing } from '../theme';
 
 const DISPLAY_DURATION_MS = 4000;
 
@@ -50,5 +50,9 @@ export function SnackbarOutlet({ bottomInset }: { bottomInset: number }) {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { margin: 12, borderRadius: radius.control },
+  snackbar: {
+    marginHorizontal: spacing.page,
+    marginVertical: 12,
+    borderRadius: radius.control,
+  },
 });

@@ -165,5 +165,5 @@ export function EmailField<
 const styles = StyleSheet.create({
   field: { gap: 6 },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

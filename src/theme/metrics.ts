@@ -11,6 +11,8 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
+/** Limits the system's text size for text that is large already or has to stay on one line. */
+export const LIMITED_FONT_SCALE = 1.2;
 export const DISABLED_OPACITY = 0.45;
 export const TRANSITION_DURATION_MS = 200;
 

@@ -8,7 +8,7 @@ export const agency = {
   iataCodeInvalid: 'Enter the 7 or 8 digits of your IATA code.',
   gstin: 'GSTIN',
   gstinHint: 'The 15 characters on your GST certificate',
-  gstinInvalid: 'Enter 15 characters, like 27AAPFU0939F1ZV.',
+  gstinInvalid: 'Enter 15 characters, like 07AAZCS0000A1ZT.',
   gstinChecksumInvalid:
     'One of these characters is wrong. Compare them with your GST certificate.',
   region: 'Region',

@@ -20,7 +20,7 @@ export const controlPanel = {
     gst: 'GST',
   },
   lastSave: {
-    never: 'Standard settings, not changed yet',
+    never: 'Standard settings',
     summary: 'Saved {{time}} by {{name}}',
     today: 'today, {{time}}',
     unknownName: 'an administrator',
@@ -46,8 +46,8 @@ export const controlPanel = {
   sample: {
     open: 'Preview',
     title: 'Sample ticket',
-    saved: 'An invented booking with your settings.',
-    unsaved: 'An invented booking with your unsaved changes.',
+    saved: 'A sample booking with your settings.',
+    unsaved: 'A sample booking with your unsaved changes.',
   },
   toggles: {
     show_fare: { title: 'Fare', subtitle: 'DGCA tickets always show it' },
@@ -198,16 +198,18 @@ export const controlPanel = {
   },
   subAgencies: {
     title: 'Sub-agencies',
-    subtitle: "Their details replace yours on their agents' tickets.",
+    subtitle: 'Partners with their own name',
     loadFailed: "Your sub-agencies didn't load",
     emptyTitle: 'No sub-agencies yet',
     emptyMessage:
       'Partners who sell through you can send tickets in their own name.',
     add: 'Add sub-agency',
     edit: 'Edit sub-agency',
-    assignmentNote: 'To put someone in a sub-agency, open Team in Profile.',
+    addShort: 'Add',
+    assignmentNote: 'To put someone in one, open Team in Profile.',
     details: 'Details',
-    detailsNote: "Anything you leave empty stays off their agents' tickets.",
+    detailsNote:
+      "These replace your own on their agents' tickets. Anything you leave empty is left out.",
     logo: 'Logo',
     name: 'Name',
     nameRequired: "Enter the sub-agency's name.",
@@ -215,7 +217,7 @@ export const controlPanel = {
     saved: 'Sub-agency saved.',
     delete: 'Delete sub-agency',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: "Its details and logo are removed. This can't be undone.",
+    deleteMessage: 'Its details and logo are removed for good.',
     deleteConfirm: 'Delete',
     inUseTitle: "{{name}} can't be deleted yet",
     inUseMessage:

@@ -36,5 +36,6 @@ export const errors = {
   unavailable: 'Farefold is busy right now. Try again in a moment.',
   internal_error: 'Something went wrong on our side. Try again.',
   retryInMinutes_one: 'Too many attempts. Try again in a minute.',
-  retryInMinutes_other: 'Too many attempts. Try again in {{count}} minutes.',
+  retryInMinutes_other:
+    'Too many attempts. Try again in\u00a0{{count}}\u00a0minutes.',
 } as const;

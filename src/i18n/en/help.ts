@@ -22,7 +22,7 @@ export const help = {
     support: 'Contact support',
     subject: 'Farefold support: {{agencyName}}',
     noMailAppTitle: 'No mail app on this phone',
-    noMailAppMessage: 'Write to this address from any mail account.',
+    noMailAppMessage: 'Write to us from any account.',
     shareAddress: 'Copy or share the address',
   },
   feedback: {

@@ -1,6 +1,6 @@
 export const imports = {
   title: 'Ticket import',
-  rowSubtitle: 'Connect Amadeus, Galileo or Sabre',
+  rowSubtitle: 'Amadeus, Galileo or Sabre',
   loadFailed: "Your imports didn't load",
   unlisted: {
     title_one: '1 booking arrived for {{code}}',

@@ -1,6 +1,6 @@
 export const team = {
   title: 'Team',
-  rowSubtitle: 'Invite people and set their access',
+  rowSubtitle: 'Invitations and access',
   loadFailed: "Your team didn't load",
   groups: {
     invited: 'Invited',
@@ -53,7 +53,7 @@ export const team = {
     },
     pccsRequired: 'Choose at least one PCC.',
     pccsRequiredSummary: 'Under PCC access, choose what they can see.',
-    defaultPccHint: 'Tickets opens on this PCC',
+    defaultPccHint: 'They see its tickets first',
   },
   invitation: {
     pending: 'Their code lasts 7 days from when it was sent.',

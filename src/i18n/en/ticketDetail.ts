@@ -96,12 +96,12 @@ export const ticketDetail = {
       'This fare is shared. Hiding it hides it for everyone, and only the fee of the first passenger who has one is added.',
     feeOfOtherPassenger:
       "This fare is shared, and {{name}}'s fee is the one that is added. Hiding the fare hides it for everyone.",
-    saved: 'Passenger options saved',
+    saved: 'Passenger options saved.',
     reset: 'Reset to agency settings',
     resetTitle: 'Reset these options?',
     resetMessage:
       "The passenger's own fee, hidden fare and note will be removed.",
     resetConfirm: 'Reset',
-    wasReset: 'Passenger options reset',
+    wasReset: 'Passenger options reset.',
   },
 } as const;

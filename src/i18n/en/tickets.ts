@@ -8,7 +8,7 @@ export const tickets = {
     today: '{{bookings}} · {{tickets}} issued today',
     earlier: '{{bookings}} · {{tickets}} issued on {{date}}',
     notEmailed: '{{shownCount}} of {{bookings}} not emailed',
-    general: 'Find a booking and send its e-tickets',
+    general: 'Find a booking and send its tickets',
     searching: 'All dates and PCCs',
   },
   badges: {
@@ -61,7 +61,7 @@ export const tickets = {
   },
   emptyDay: {
     title: 'No tickets issued on this date for this PCC.',
-    today: 'New tickets appear here within seconds.',
+    today: 'New ones appear within seconds.',
     earlier: 'Try another date, or search by PNR, ticket number or name.',
     chooseDate: 'Choose another date',
   },
@@ -79,7 +79,7 @@ export const tickets = {
   },
   search: {
     label: 'Search by PNR, ticket number or name',
-    placeholder: 'PNR, ticket number or name',
+    placeholder: 'PNR, ticket no. or name',
     modeLabel: 'Search by',
     submit: 'Search',
     modes: { pnr: 'PNR', ticket: 'Ticket no.', name: 'Name' },

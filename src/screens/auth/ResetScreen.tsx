@@ -32,13 +32,13 @@ export function ResetScreen({ navigation, route }: AuthScreenProps<'Reset'>) {
   if (confirmation) {
     return (
       <Screen title={t('auth.reset.title')}>
+        <AuthIntro
+          icon="email-check-outline"
+          tone="success"
+          heading={t('auth.reset.sentHeading')}
+          message={confirmation}
+        />
         <AuthCard>
-          <AuthIntro
-            icon="email-check-outline"
-            tone="success"
-            heading={t('auth.reset.sentHeading')}
-            message={confirmation}
-          />
           <AuthActions>
             <Button
               label={t('auth.reset.enterCode')}

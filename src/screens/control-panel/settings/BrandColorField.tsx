@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Section, Text, Touchable } from '../../../components';
 import { BRAND_COLOR_NAMES, BRAND_COLORS } from '../../../documents';
 import type { BrandColor } from '../../../services/api/types';
-import { radius, useAppTheme } from '../../../theme';
+import { LIMITED_FONT_SCALE, radius, useAppTheme } from '../../../theme';
 import type { FormProps } from './fields';
 
 const SWATCH_SIZE = 36;
@@ -40,7 +40,11 @@ function Swatch({ color, isSelected, onPress }: SwatchProps) {
       >
         {isSelected && <Icon name="check" color="paper" />}
       </View>
-      <Text variant="caption" color={isSelected ? 'primary' : 'secondaryText'}>
+      <Text
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        variant="caption"
+        color={isSelected ? 'primary' : 'secondaryText'}
+      >
         {name}
       </Text>
     </Touchable>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, DiscardDialog, ErrorNotice, Text } from '../../../components';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useIsUploading } from '../../../hooks/useUploads';
+import { LIMITED_FONT_SCALE } from '../../../theme';
 import type { FormProps } from './fields';
 import { countDirtyFields } from './formValues';
 
@@ -33,7 +34,12 @@ export function SaveBar({
     <View style={styles.bar}>
       <ErrorNotice error={error} />
       <View style={styles.actions}>
-        <Text variant="label" color="secondaryText" style={styles.count}>
+        <Text
+          variant="label"
+          color="secondaryText"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.count}
+        >
           {t('controlPanel.unsavedChanges', { count })}
         </Text>
         <Button

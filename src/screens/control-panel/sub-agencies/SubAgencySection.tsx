@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  Chip,
   EmptyState,
   QueryState,
   Row,
@@ -20,25 +21,22 @@ function SubAgencyList({ subAgencies }: { subAgencies: SubAgency[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isEmpty = subAgencies.length === 0;
-  const addButton = (
-    <Button
-      variant={isEmpty ? 'primary' : 'tonal'}
-      icon="plus"
-      label={t('controlPanel.subAgencies.add')}
-      disabled={!isOnline}
-      onPress={() => navigation.navigate('SubAgency', {})}
-    />
-  );
+  const addLabel = t('controlPanel.subAgencies.add');
+  const openEmptyForm = () => navigation.navigate('SubAgency', {});
 
-  if (isEmpty) {
+  if (subAgencies.length === 0) {
     return (
       <EmptyState
         icon="store-outline"
         title={t('controlPanel.subAgencies.emptyTitle')}
         message={t('controlPanel.subAgencies.emptyMessage')}
       >
-        {addButton}
+        <Button
+          icon="plus"
+          label={addLabel}
+          disabled={!isOnline}
+          onPress={openEmptyForm}
+        />
       </EmptyState>
     );
   }
@@ -46,6 +44,15 @@ function SubAgencyList({ subAgencies }: { subAgencies: SubAgency[] }) {
     <Section
       title={t('controlPanel.subAgencies.title')}
       subtitle={t('controlPanel.subAgencies.subtitle')}
+      action={
+        <Chip
+          icon="plus"
+          label={t('controlPanel.subAgencies.addShort')}
+          accessibilityLabel={addLabel}
+          disabled={!isOnline}
+          onPress={openEmptyForm}
+        />
+      }
     >
       <RowGroup>
         {subAgencies.map(subAgency => (
@@ -54,13 +61,13 @@ function SubAgencyList({ subAgencies }: { subAgencies: SubAgency[] }) {
             leading={<Avatar name={subAgency.name} />}
             title={subAgency.name}
             subtitle={subAgency.email || subAgency.phone || subAgency.address1}
+            truncatesSubtitle
             disabled={!isOnline}
             onPress={() => navigation.navigate('SubAgency', { subAgency })}
           />
         ))}
       </RowGroup>
-      {addButton}
-      <Text centered variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText">
         {t('controlPanel.subAgencies.assignmentNote')}
       </Text>
     </Section>

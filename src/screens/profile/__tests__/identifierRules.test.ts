@@ -37,7 +37,7 @@ test.each(['', '27AAPFU0939F1ZV', '07AAZCS0000A1ZT', '27 aapfu0939f-1zv'])(
 
 test('a GSTIN of 14 characters is refused for its format', () => {
   expect(validateOptionalGstin('27AAPFU0939F1Z')).toBe(
-    'Enter 15 characters, like 27AAPFU0939F1ZV.',
+    'Enter 15 characters, like 07AAZCS0000A1ZT.',
   );
 });
 

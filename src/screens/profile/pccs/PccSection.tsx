@@ -32,6 +32,7 @@ export function PccSection() {
       icon="office-building-outline"
       title={pcc.code}
       subtitle={pcc.label}
+      truncatesSubtitle
       disabled={!isOnline}
       onPress={isAdministrator ? () => setOpenedPcc(pcc) : undefined}
       trailing={

@@ -54,6 +54,7 @@ function MemberGroup({ group, team }: { group: Group; team: TeamMember[] }) {
             }
             title={member.display_name}
             subtitle={member.email}
+            truncatesSubtitle
             disabled={!isOnline}
             onPress={() =>
               navigation.navigate('TeamMember', { userId: member.id })

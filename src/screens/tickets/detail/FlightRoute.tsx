@@ -4,13 +4,14 @@ import Svg, { Line } from 'react-native-svg';
 
 import { Icon, Text } from '../../../components';
 import type { Segment } from '../../../services/api/types';
-import { typography, useAppTheme } from '../../../theme';
+import { LIMITED_FONT_SCALE, typography, useAppTheme } from '../../../theme';
 import {
   formatDayMarker,
   formatDuration,
   formatFlightTime,
   formatShortFlightDate,
 } from '../../../utils/flightTimes';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { spellOut } from '../../../utils/spokenText';
 import { formatStops, formatTerminal } from '../../../utils/travelLabels';
 
@@ -37,7 +38,10 @@ function Endpoint({ side, segment }: EndpointProps) {
     ? formatShortFlightDate(localTime)
     : t('travel.openDate');
   const airportName = segment[`${side}_name`];
-  const location = [city, terminal && formatTerminal(terminal)].filter(Boolean);
+  const location = [
+    city,
+    terminal && preventLineBreaks(formatTerminal(terminal)),
+  ].filter(Boolean);
   const details = [
     location.join(' · '),
     airportName && shortenAirportName(airportName),
@@ -58,14 +62,18 @@ function Endpoint({ side, segment }: EndpointProps) {
       aria-label={description.filter(Boolean).join(', ')}
       style={styles.endpoint}
     >
-      <Text variant="display" maxFontSizeMultiplier={1.2} style={alignment}>
+      <Text
+        variant="display"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={alignment}
+      >
         {code}
       </Text>
       {time && (
         <Text
           tabular
           variant="title"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={alignment}
         >
           {time}
@@ -131,7 +139,7 @@ export function FlightRoute({ segment }: { segment: Segment }) {
           centered
           variant="caption"
           color="secondaryText"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {summary.filter(Boolean).join(' · ')}
         </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../../components';
 import type { Ticket } from '../../../services/api/types';
+import { LIMITED_FONT_SCALE } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { listIssuedPassengers } from '../../../utils/passengerFlights';
 
@@ -15,14 +16,18 @@ export function GenerateBar({ ticket, onGenerate }: GenerateBarProps) {
   const { t } = useTranslation();
   const hasIssuedTicket = listIssuedPassengers(ticket).length > 0;
   return (
-    <>
+    <View style={styles.bar}>
       <View accessible style={styles.total}>
         {hasIssuedTicket ? (
           <>
             <Text variant="caption" color="secondaryText">
               {t('ticketDetail.ticketedTotal')}
             </Text>
-            <Text tabular variant="section" maxFontSizeMultiplier={1.2}>
+            <Text
+              tabular
+              variant="section"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {formatMoney(ticket.fare.total, ticket.fare.currency)}
             </Text>
           </>
@@ -39,11 +44,20 @@ export function GenerateBar({ ticket, onGenerate }: GenerateBarProps) {
         onPress={onGenerate}
         style={styles.generate}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The button moves below an amount that is too wide, which is never broken across lines.
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 8,
+  },
   total: { flexGrow: 1, flexShrink: 1 },
   generate: { flexGrow: 2 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Icon, Row, RowGroup, Text } from '../../../components';
 import { useSettings } from '../../../hooks/useSettings';
 import type { Passenger, Ticket } from '../../../services/api/types';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { formatPassengerName } from '../../../utils/passengerNames';
 import { spellOut } from '../../../utils/spokenText';
 import { formatTicketNumber } from '../../../utils/ticketNumbers';
@@ -58,7 +59,7 @@ function PassengerRow({
   const row = (
     <Row
       title={name}
-      subtitle={`${type} · ${formatTicketNumber(ticketNumber)}`}
+      subtitle={`${type} · ${preventLineBreaks(formatTicketNumber(ticketNumber))}`}
       leading={<Avatar name={name} tone={isIssued ? 'primary' : 'neutral'} />}
       trailing={isEditable ? <Icon name="tune-variant" /> : badgeList}
       accessibilityLabel={t('ticketDetail.passenger.options', { description })}

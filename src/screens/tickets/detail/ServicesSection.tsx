@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   flight: { flexDirection: 'row', gap: 4 },
-  route: { minWidth: 78 },
+  route: { minWidth: 78, paddingRight: 6 },
   facts: { flex: 1, rowGap: 2 },
 });

@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Text } from '../../../components';
+import { Badge, Button, Icon, Text } from '../../../components';
 import { getDeliveryBadge } from '../badges';
 import { RecipientField } from './RecipientField';
 import type { Draft, EmailValues } from './useEmailForm';
@@ -38,6 +38,7 @@ export function PassengerRecipient({
       />
       {problem && (
         <View style={styles.problem}>
+          <Icon name="alert-circle-outline" size={16} color={problem.tone} />
           <Text
             role="alert"
             variant="caption"
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
   problem: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 5,
     marginRight: -12,
     marginBottom: -12,
   },

@@ -75,7 +75,6 @@ export function SearchControls({ search }: { search: Search }) {
 
 const styles = StyleSheet.create({
   controls: { gap: 6 },
-
   actions: {
     flexDirection: 'row',
     alignItems: 'flex-start',

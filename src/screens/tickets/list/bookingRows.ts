@@ -24,7 +24,7 @@ export interface BookingRow {
 
 /** Formats "DEL-BOM/PNQ-DEL" as "DEL → BOM / PNQ → DEL". */
 function formatRoute(route: string): string {
-  return route.replace(/-/g, ' → ').replace(/\//g, ' / ');
+  return route.replace(/-/g, ' →\u00a0').replace(/\//g, ' / ');
 }
 
 function formatSpokenRoute(route: string): string {

@@ -6,9 +6,10 @@ import { spacing, useAppTheme } from '../../../theme';
 const A4_ASPECT_RATIO = 210 / 297;
 
 export function PageSkeleton() {
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
+  const backgroundColor = isDark ? colors.background : colors.fill;
   return (
-    <View style={[styles.backdrop, { backgroundColor: colors.fill }]}>
+    <View style={[styles.backdrop, { backgroundColor }]}>
       <View style={[styles.page, { backgroundColor: colors.surface }]}>
         <Skeleton>
           <SkeletonBlock width="45%" height={20} />

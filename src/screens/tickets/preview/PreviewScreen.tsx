@@ -118,5 +118,5 @@ export function PreviewScreen({ route }: RootScreenProps<'Preview'>) {
 const styles = StyleSheet.create({
   controls: { gap: 10, paddingHorizontal: spacing.page, paddingVertical: 12 },
   download: { flexGrow: 1, flexShrink: 1 },
-  email: { flexGrow: 3 },
+  email: { flexGrow: 3, alignSelf: 'stretch' },
 });

@@ -1,0 +1,4 @@
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
