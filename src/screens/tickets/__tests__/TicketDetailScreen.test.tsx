@@ -121,6 +121,19 @@ test('Share as text passes the trip summary to the share sheet', async () => {
   );
 });
 
+test('a ticket that was voided without a live update is not shared as text', async () => {
+  const { api, device } = await showTicket(buildTicket());
+  api.respond(
+    'GET /tickets/{ticket_id}',
+    buildTicket({ passengers: [buildPassenger({ status: 'void' })] }),
+  );
+
+  await press('Share as text');
+
+  await screen.findByText(/nothing was shared/);
+  expect(device.sharing.shareText).not.toHaveBeenCalled();
+});
+
 test('Retry opens a booking that failed to load', async () => {
   const api = createTicketApi();
   api.fail('GET /tickets/{ticket_id}', 'timeout');

@@ -2,27 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  IconButton,
   Notice,
   PageHeading,
   QueryState,
   Screen,
   SheetPresence,
-  useSnackbar,
 } from '../../../components';
-import { buildTripSummary } from '../../../documents';
 import { useMe } from '../../../hooks/useMe';
-import { useSettings } from '../../../hooks/useSettings';
 import { useTicket } from '../../../hooks/useTickets';
 import type { RootScreenProps } from '../../../navigation/types';
 import { hasErrorCode } from '../../../services/api/errors';
 import type { Ticket } from '../../../services/api/types';
-import { useDeviceServices } from '../../../services/device';
 import {
   formatAgencyDate,
   formatAgencyDateTime,
 } from '../../../utils/agencyTimes';
-import { listIssuedPassengers } from '../../../utils/passengerFlights';
 import { formatTripTitle, formatTripType } from '../../../utils/trips';
 import { describeInactiveBooking } from '../inactiveBookings';
 import { RefreshErrorNotice } from '../RefreshErrorNotice';
@@ -37,6 +31,7 @@ import { GenerateBar } from './GenerateBar';
 import { OverrideSheet } from './OverrideSheet';
 import { PassengerList } from './PassengerList';
 import { ServicesSection } from './ServicesSection';
+import { ShareTextButton } from './ShareTextButton';
 
 function BookingHeading({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
@@ -64,29 +59,6 @@ function BookingHeading({ ticket }: { ticket: Ticket }) {
         <Notice tone="error" icon="cancel" {...inactiveBooking} />
       )}
     </>
-  );
-}
-
-function ShareTextButton({ ticket }: { ticket: Ticket }) {
-  const { t } = useTranslation();
-  const { sharing } = useDeviceServices();
-  const { agency, sub_agency: subAgency } = useMe();
-  const settings = useSettings().data;
-  const showSnackbar = useSnackbar();
-  const senderName =
-    subAgency?.name ?? settings?.texts.agency_name ?? agency.name;
-  return (
-    <IconButton
-      filled
-      icon="share-variant-outline"
-      label={t('ticketDetail.shareText')}
-      disabled={listIssuedPassengers(ticket).length === 0}
-      onPress={() =>
-        sharing
-          .shareText(buildTripSummary(ticket, senderName))
-          .catch(() => showSnackbar(t('ticketDetail.shareFailed')))
-      }
-    />
   );
 }
 
