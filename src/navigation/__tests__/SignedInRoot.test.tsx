@@ -12,6 +12,7 @@ import {
   sendLiveMessage,
   setOnline,
 } from '../../../dev/testing';
+import { renderControlPanel } from '../../../dev/testing/renderControlPanel';
 
 const INVALID_TOKEN_CLOSE_CODE = 4401;
 
@@ -173,4 +174,15 @@ test('the socket is closed while the device is offline', async () => {
   await setOnline(device, false);
 
   expect(FakeWebSocket.getLatest().readyState).toBe(FakeWebSocket.CLOSED);
+});
+
+test("a demoted administrator leaves the Control Panel's screens", async () => {
+  const { api } = await renderControlPanel('Display');
+  await press('Preview');
+  await screen.findByText('Sample ticket');
+  api.respond('GET /me', buildMe({ user: { role: 'agent' } }));
+
+  await sendLiveMessage('account');
+
+  await waitFor(() => expect(screen.queryByText('Sample ticket')).toBeNull());
 });

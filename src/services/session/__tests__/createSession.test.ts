@@ -154,4 +154,6 @@ test("a write that finishes after sign-out stays out of the next user's cache", 
   earlierQueryClient.setQueryData(['settings'], { markup_value: '250.00' });
 
   expect(session.getQueryClient().getQueryData(['settings'])).toBeUndefined();
+  // Cancels the garbage collection timer, which would keep Jest running.
+  earlierQueryClient.clear();
 });
