@@ -264,3 +264,7 @@ def test_email_is_read_from_the_contacts(marker):
     passenger = parse_passenger(replace_line(INTERNATIONAL, "I-", contacts))
 
     assert passenger["email"] == "vikram.iyer@mail.example"
+
+
+def test_open_segment_needs_no_blank_after_its_marker():
+    assert parse_segment(replace_text(OPEN, "OPEN Y Y", "OPENY"))["dep"] is None

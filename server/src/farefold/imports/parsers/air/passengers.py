@@ -145,9 +145,7 @@ def _find_email(name_line: Line, requests: list[AssociatedLine]) -> str | None:
     ]
     contacts = name_line.read(Passenger.CONTACTS).removeprefix("AP").split("//")
     contact_emails = [
-        match_email(match[1])
-        for contact in contacts
-        if (match := CONTACT_EMAIL.search(contact))
+        match_email(match[1]) for contact in contacts if (match := CONTACT_EMAIL.search(contact))
     ]
     return next(filter(None, ssr_emails + contact_emails), None)
 

@@ -49,8 +49,9 @@ def parse_flights(record: Record, issue_date: date) -> list[TicketedFlight]:
     previous_date = issue_date
     for line_index, line in indexed_lines:
         line.read_match(Segment.NUMBER_AND_ORIGIN, r"\d{3}[OX ][A-Z]{3}", "that of a flight")
+        flight_number = line.extract(Segment.FLIGHT).read(Flight.NUMBER)
         with line.report_validation_errors():
-            if line.extract(Segment.FLIGHT).read(Flight.NUMBER) == codes.OPEN_FLIGHT_NUMBER:
+            if flight_number.startswith(codes.OPEN_FLIGHT_NUMBER):
                 segment = _parse_open_segment(record, line)
                 baggage = line.read(Segment.OPEN_BAGGAGE)
             else:
