@@ -45,7 +45,7 @@ test('ticket import with a key', async ({
   await expect(page.getByText('Have you saved the key?')).toBeVisible();
   await capture('import-key-unsaved');
 
-  await page.keyboard.press('Escape');
+  await getButton(page, 'Show the key').click();
   await getButton(page, 'Done').click();
   const oneWay = await readRecord('air/one_way.air');
   await uploadFile(apiServer.url, key, 'AIR_0412.txt', oneWay);

@@ -20,7 +20,7 @@ export const auth = {
     haveCode: 'I already have a code',
     sentHeading: 'Check your email',
     sentMessage:
-      "If {{email}} has an account, we've sent it a code that works for 15\u00a0minutes.",
+      "If {{email}} has an account, we've sent it a code. It works for 15\u00a0minutes.",
     enterCode: 'Enter the code',
     sendAgain: 'Change the address or send again',
   },

@@ -17,6 +17,7 @@ import {
   formatAgencyDate,
   formatAgencyDateTime,
 } from '../../../utils/agencyTimes';
+import { preventLineBreaks } from '../../../utils/lineBreaks';
 import { formatTripTitle, formatTripType } from '../../../utils/trips';
 import { describeInactiveBooking } from '../inactiveBookings';
 import { RefreshErrorNotice } from '../RefreshErrorNotice';
@@ -43,8 +44,8 @@ function BookingHeading({ ticket }: { ticket: Ticket }) {
     : formatAgencyDate(ticket.issue_date, today);
   const subtitleParts = [
     formatTripType(segments),
-    t('tickets.issued', { time }),
     ticket.pcc,
+    preventLineBreaks(t('tickets.issued', { time })),
   ];
   return (
     <>
