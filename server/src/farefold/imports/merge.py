@@ -25,6 +25,9 @@ def create_stored_ticket(source: SourceTicket) -> StoredTicket:
         "id": generate_id(),
         "passengers": sorted(passengers, key=lambda passenger: passenger.index),
         "segments": [Segment.model_construct(**vars(segment)) for segment in source.segments],
+        # model_construct would inspect the signature of each default factory on every call.
+        "shared_fares": [],
+        "terms_groups": [],
     }
     ticket = StoredTicket.model_construct(**(vars(source) | added_values))
     if ticket.passengers[0].fare is None:
