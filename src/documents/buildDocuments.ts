@@ -120,7 +120,7 @@ export function buildPreviewHtml(
     const caption = sheet.passenger
       ? i18n.t('documents.captions.ticket', {
           position: index + 1,
-          total: sheets.length,
+          count: sheets.length,
           name: formatPassengerName(sheet.passenger.name),
         })
       : i18n.t('documents.captions.booking', {

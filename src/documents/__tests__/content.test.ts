@@ -155,3 +155,11 @@ test("the sample ticket's lines add up to its total", () => {
     '₹10,000.00',
   ]);
 });
+
+test("each DGCA sheet ends with its passenger's ticket number", () => {
+  expect(selectTexts('dgca', { ticket: family }, 'footer .nowrap')).toEqual([
+    '098 1234567890',
+    '098 1234567891',
+    '098 1234567892',
+  ]);
+});

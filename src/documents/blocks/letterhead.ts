@@ -56,6 +56,7 @@ export function renderHeader(
 export function renderFooter(
   { ticket, settings, branding }: DocumentSource,
   notice: string = translateLabel('documents.notice'),
+  reference: string = ticket.pnr,
 ): Html {
   const { terms_text: terms, footer_text: footerText } = settings.texts;
   const termsLabel = html`<b>${translateLabel('documents.labels.terms')}</b>`;
@@ -68,7 +69,7 @@ export function renderFooter(
   return html`<footer class="block">
     <div class="footer-row">
       <div>${paragraphs.map(text => text && html`<p>${text}</p>`)}</div>
-      <span class="muted nowrap">${ticket.pnr}</span>
+      <span class="muted nowrap">${reference}</span>
     </div>
     ${renderImage(branding, 'footerBanner')}
   </footer>`;

@@ -1,4 +1,5 @@
 import type { Passenger, Ticket } from '../../services/api/types';
+import { formatTicketNumber } from '../../utils/ticketNumbers';
 import { translateLabel } from '../../utils/translateLabel';
 import { renderConditions } from '../blocks/conditions';
 import { renderFlightCards } from '../blocks/flightCards';
@@ -46,6 +47,11 @@ export function renderDgca(
     renderFlightCards(source, [passenger]),
     renderConditions(source, renderPriceSection(source, groups, 1)),
     renderNotices(source.ticket),
-    renderFooter(source, translateLabel('documents.dgcaNotice')),
+    // One PDF holds every passenger, so the footer says whose ticket a second page continues.
+    renderFooter(
+      source,
+      translateLabel('documents.dgcaNotice'),
+      formatTicketNumber(passenger.ticket_number),
+    ),
   ];
 }

@@ -22,7 +22,8 @@ export const documents = {
     receipt: 'E-ticket and receipt',
   },
   captions: {
-    ticket: 'Ticket {{position}} of {{total}} · {{name}}',
+    ticket_one: 'Ticket · {{name}}',
+    ticket_other: 'Ticket {{position}} of {{count}} · {{name}}',
     booking_one: 'One document · {{count}} passenger',
     booking_other: 'One document · {{count}} passengers',
   },
