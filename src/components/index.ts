@@ -18,6 +18,7 @@ export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField, type SelectOption } from './SelectField';
+export { ShareButton } from './ShareButton';
 export { Sheet } from './Sheet';
 export { SheetPresence } from './SheetPresence';
 export { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';

@@ -15,6 +15,7 @@ export const common = {
   signOut: 'Sign out',
   loading: 'Loading',
   loadFailed: "This didn't load",
+  shareFailed: "The share sheet didn't open. Try again.",
   clearSearch: 'Clear search',
   showText: 'Show characters',
   hideText: 'Hide characters',

@@ -2,7 +2,6 @@ export const ticketDetail = {
   title: 'Booking',
   untitled: 'Booking {{pnr}}',
   shareText: 'Share as text',
-  shareFailed: "The share sheet didn't open. Try again.",
   generate: 'Generate',
   ticketedTotal: 'Ticketed total',
   noValidTicket: 'No valid ticket',

@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import {
-  Button,
   Row,
   RowGroup,
   Section,
+  ShareButton,
   Sheet,
   SheetPresence,
   Text,
 } from '../../components';
 import { useMe } from '../../hooks/useMe';
-import { useDeviceServices } from '../../services/device';
 
 export function ContactSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useDeviceServices();
   const { agency, support_email: supportEmail } = useMe();
   const [isAddressShown, setIsAddressShown] = useState(false);
 
@@ -56,11 +54,10 @@ export function ContactSection() {
             <Text selectable centered variant="section" color="primary">
               {supportEmail}
             </Text>
-            <Button
+            <ShareButton
               variant="tonal"
-              icon="share-variant-outline"
               label={t('help.contact.shareAddress')}
-              onPress={() => sharing.shareText(supportEmail)}
+              text={supportEmail}
             />
           </Sheet>
         )}

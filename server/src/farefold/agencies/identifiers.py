@@ -23,7 +23,7 @@ def parse_iata_code(text: str) -> str:
 def parse_gstin(text: str) -> str:
     gstin = str(remove_separators(text)).upper()
     if not GSTIN_PATTERN.fullmatch(gstin):
-        raise ValueError("must be a 15-character GSTIN, such as 27AAPFU0939F1ZV")
+        raise ValueError("must be a 15-character GSTIN, such as 07AAZCS0000A1ZT")
     if gstin[-1] != _calculate_gstin_check_character(gstin[:-1]):
         raise ValueError("the GSTIN's check character does not match its other characters")
     return gstin

@@ -111,3 +111,20 @@ test('without a mail app, the support address can be shared', async () => {
     'support@farefold.example',
   );
 });
+
+test('a share sheet that fails to open says so', async () => {
+  jest
+    .mocked(Linking.openURL)
+    .mockRejectedValueOnce(new Error('no activity found'));
+  const { device } = await openHelp();
+  jest
+    .mocked(device.sharing.shareText)
+    .mockRejectedValueOnce(new Error('no activity found'));
+
+  await press(/Contact support/);
+  await press('Copy or share the address');
+
+  expect(
+    await screen.findByText("The share sheet didn't open. Try again."),
+  ).toBeOnTheScreen();
+});

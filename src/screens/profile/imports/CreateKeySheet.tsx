@@ -5,6 +5,7 @@ import {
   Button,
   ErrorNotice,
   Notice,
+  ShareButton,
   Sheet,
   TextField,
 } from '../../../components';
@@ -12,7 +13,6 @@ import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useCreateImportKey } from '../../../hooks/useImports';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ImportKeyCreate } from '../../../services/api/types';
-import { useDeviceServices } from '../../../services/device';
 import {
   MAX_TEXT_LENGTH,
   normalizeLine,
@@ -24,7 +24,6 @@ import { CodeBlock } from './CodeBlock';
 export function CreateKeySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { sharing } = useDeviceServices();
   const createKey = useCreateImportKey();
   const form = useForm<ImportKeyCreate>({ defaultValues: { label: '' } });
   const submit = useSubmit(form, ({ label }) =>
@@ -48,11 +47,7 @@ export function CreateKeySheet({ onClose }: { onClose: () => void }) {
         onClose={onClose}
         footer={
           <>
-            <Button
-              icon="share-variant-outline"
-              label={t('imports.keys.share')}
-              onPress={() => sharing.shareText(key)}
-            />
+            <ShareButton label={t('imports.keys.share')} text={key} />
             <Button variant="text" label={t('common.done')} onPress={onClose} />
           </>
         }

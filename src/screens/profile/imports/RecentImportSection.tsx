@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   type IconName,
   Row,
   RowGroup,
   Section,
+  ShareButton,
   Sheet,
   SheetPresence,
   Text,
 } from '../../../components';
 import { useMe } from '../../../hooks/useMe';
 import type { ImportLog } from '../../../services/api/types';
-import { useDeviceServices } from '../../../services/device';
 import type { Tone } from '../../../theme';
 import { ShortenedRowGroup } from '../ShortenedRowGroup';
 import { CodeBlock } from './CodeBlock';
@@ -37,18 +36,16 @@ interface RefusalSheetProps {
 function RefusalSheet({ log, onClose }: RefusalSheetProps) {
   const { t } = useTranslation();
   const { today } = useMe();
-  const { sharing } = useDeviceServices();
   const origin = describeOrigin(log, today);
   const reason = log.detail ?? '';
   return (
     <Sheet title={describeOutcome(log)} subtitle={origin} onClose={onClose}>
       <Text>{t('imports.recent.refusalMessage')}</Text>
       <CodeBlock text={reason} />
-      <Button
+      <ShareButton
         variant="tonal"
-        icon="share-variant-outline"
         label={t('imports.recent.shareReason')}
-        onPress={() => sharing.shareText(`${origin}\n${reason}`)}
+        text={`${origin}\n${reason}`}
       />
     </Sheet>
   );

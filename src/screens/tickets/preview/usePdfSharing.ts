@@ -41,7 +41,7 @@ export function describeSharingError(error: Error): string {
   }
   return error instanceof ApiError
     ? describeError(error)
-    : i18n.t('ticketDetail.shareFailed');
+    : i18n.t('common.shareFailed');
 }
 
 export function usePdfSharing(): PdfSharing {
