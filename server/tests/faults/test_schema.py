@@ -56,7 +56,7 @@ def test_generated_requests_get_no_5xx_and_no_response_outside_the_schema(
     )
     (tmp_path / "schemathesis.toml").write_text(config)
     command = [
-        *(Path(sys.executable).with_name("schemathesis"), "run", OPENAPI_PATH),
+        *(sys.executable, "-m", "schemathesis.cli", "run", OPENAPI_PATH),
         *("--url", str(client.base_url), "--checks", CHECKS, "--suppress-health-check", "all"),
         *("--request-timeout", "120", *shlex.split(OPTIONS)),
     ]
