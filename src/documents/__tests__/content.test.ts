@@ -156,10 +156,10 @@ test("the sample ticket's lines add up to its total", () => {
   ]);
 });
 
-test("each DGCA sheet ends with its passenger's ticket number", () => {
-  expect(selectTexts('dgca', { ticket: family }, 'footer .nowrap')).toEqual([
-    '098 1234567890',
-    '098 1234567891',
-    '098 1234567892',
-  ]);
+test("each DGCA sheet's footer names its passenger", () => {
+  const notices = selectTexts('dgca', { ticket: family }, 'footer p .muted');
+
+  expect(notices.map(notice => notice.split(' · ')[0])).toEqual(
+    family.passengers.map(({ name }) => name),
+  );
 });

@@ -56,7 +56,6 @@ export function renderHeader(
 export function renderFooter(
   { ticket, settings, branding }: DocumentSource,
   notice: string = translateLabel('documents.notice'),
-  reference: string = ticket.pnr,
 ): Html {
   const { terms_text: terms, footer_text: footerText } = settings.texts;
   const termsLabel = html`<b>${translateLabel('documents.labels.terms')}</b>`;
@@ -69,7 +68,7 @@ export function renderFooter(
   return html`<footer class="block">
     <div class="footer-row">
       <div>${paragraphs.map(text => text && html`<p>${text}</p>`)}</div>
-      <span class="muted nowrap">${reference}</span>
+      <span class="muted nowrap">${ticket.pnr}</span>
     </div>
     ${renderImage(branding, 'footerBanner')}
   </footer>`;

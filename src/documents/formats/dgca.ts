@@ -1,5 +1,4 @@
 import type { Passenger, Ticket } from '../../services/api/types';
-import { formatTicketNumber } from '../../utils/ticketNumbers';
 import { translateLabel } from '../../utils/translateLabel';
 import { renderConditions } from '../blocks/conditions';
 import { renderFlightCards } from '../blocks/flightCards';
@@ -50,8 +49,7 @@ export function renderDgca(
     // One PDF holds every passenger, so the footer says whose ticket a second page continues.
     renderFooter(
       source,
-      translateLabel('documents.dgcaNotice'),
-      formatTicketNumber(passenger.ticket_number),
+      `${passenger.name} · ${translateLabel('documents.dgcaNotice')}`,
     ),
   ];
 }
