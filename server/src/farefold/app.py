@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -80,11 +81,19 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(config: ServerConfig | None = None) -> FastAPI:
-    configure_allocator()
+def create_app(config: ServerConfig) -> FastAPI:
     app = create_api()
-    app.state.config = config or ServerConfig()
-    app.state.database = Database(app.state.config.database_url)
+    app.state.config = config
+    app.state.database = Database(config.database_url)
+    return app
+
+
+def create_worker_app() -> FastAPI:
+    """Return the application of a `farefold serve` worker, and tune that process's memory."""
+    configure_allocator()
+    app = create_app(ServerConfig())
+    # Garbage collections then skip the start-up objects, which saves a sixth of an import's time.
+    gc.freeze()
     return app
 
 

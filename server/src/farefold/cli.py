@@ -83,7 +83,7 @@ def run_serve(
     with open_migrated_database():
         typer.echo(f"Starting Farefold on http://{host}:{port}", err=True)
     uvicorn.run(
-        "farefold.app:create_app",
+        "farefold.app:create_worker_app",
         factory=True,
         host=host,
         port=port,

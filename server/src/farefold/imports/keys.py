@@ -8,6 +8,7 @@ from sqlalchemy import Connection, delete, insert, select, update
 from farefold import clock
 from farefold.agencies.locks import lock_agency
 from farefold.auth.caller import Caller
+from farefold.database import Database
 from farefold.errors import ConflictError, NotFoundError, UnauthorizedError
 from farefold.imports.models import ImportKeyRow
 from farefold.imports.schemas import CreatedImportKey, ImportKey
@@ -76,21 +77,23 @@ def revoke_import_key(connection: Connection, caller: Caller, key_id: str) -> No
         raise NotFoundError(f"import key {key_id} does not exist")
 
 
-def find_key_agency_id(connection: Connection, key: str) -> str:
-    agency_id = connection.scalar(
-        select(ImportKeyRow.agency_id).where(ImportKeyRow.key_hash == _hash_key(key))
-    )
-    if agency_id is None:
+def authenticate_key(database: Database, key: str) -> str:
+    """Return the id of the key's agency, and record the use to the minute that the app shows."""
+    is_key = ImportKeyRow.key_hash == _hash_key(key)
+    with database.read() as connection:
+        row = connection.execute(
+            select(ImportKeyRow.agency_id, ImportKeyRow.last_used_at).where(is_key)
+        ).first()
+    if row is None:
         raise UnauthorizedError("the import key is unknown or was revoked")
+    agency_id, last_used_at = row
+    current_minute = clock.get_utc_now().replace(second=0, microsecond=0)
+    if last_used_at != current_minute:
+        with database.write() as connection:
+            connection.execute(
+                update(ImportKeyRow).where(is_key).values(last_used_at=current_minute)
+            )
     return agency_id
-
-
-def record_key_use(connection: Connection, key: str) -> None:
-    connection.execute(
-        update(ImportKeyRow)
-        .where(ImportKeyRow.key_hash == _hash_key(key))
-        .values(last_used_at=clock.get_utc_now())
-    )
 
 
 def _hash_key(key: str) -> str:

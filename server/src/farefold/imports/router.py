@@ -37,12 +37,7 @@ def authenticate_import_key(
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(_import_key_scheme)],
     database: DatabaseDependency,
 ) -> str:
-    """Return the id of the key's agency. An unknown key never takes the write lock."""
-    with database.read() as connection:
-        agency_id = keys.find_key_agency_id(connection, credentials.credentials)
-    with database.write() as connection:
-        keys.record_key_use(connection, credentials.credentials)
-    return agency_id
+    return keys.authenticate_key(database, credentials.credentials)
 
 
 @router.post(
