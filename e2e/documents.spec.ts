@@ -157,15 +157,15 @@ for (const format of FORMATS) {
   });
 }
 
-test('each passenger starts a page of the DGCA PDF', async ({
+test('each passenger starts and ends a page of the DGCA PDF', async ({
   printFixture,
 }) => {
   const { pages } = await printFixture('family', 'dgca');
 
   expect(pages.map(page => page.text.match(/RAO\/\w+/g))).toEqual([
-    ['RAO/ASHA'],
-    ['RAO/KABIR'],
-    ['RAO/MIRA'],
+    ['RAO/ASHA', 'RAO/ASHA'],
+    ['RAO/KABIR', 'RAO/KABIR'],
+    ['RAO/MIRA', 'RAO/MIRA'],
   ]);
 });
 
