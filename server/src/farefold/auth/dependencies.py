@@ -15,8 +15,7 @@ async def get_sign_in_id(
     request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(_access_token_scheme)],
 ) -> str:
-    config = await get_config(request)
-    secret_key = config.secret_key.get_secret_value()
+    secret_key = await get_secret_key(await get_config(request))
     return read_token_claims(secret_key, credentials.credentials).sign_in_id
 
 

@@ -13,9 +13,10 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy import exc
 
 from farefold.auth.caller import load_caller
+from farefold.auth.dependencies import SecretKey
 from farefold.auth.tokens import TokenClaims, read_token_claims
 from farefold.database import Database
-from farefold.dependencies import ConfigDependency, DatabaseDependency
+from farefold.dependencies import DatabaseDependency
 from farefold.errors import UnauthorizedError
 from farefold.live.hub import LiveHub, Subscription, read_versions
 from farefold.live.schemas import LiveMessage
@@ -32,12 +33,12 @@ class TokenMessage(BaseModel):
 
 @router.websocket("/live")
 async def stream_changes(
-    websocket: WebSocket, config: ConfigDependency, database: DatabaseDependency
+    websocket: WebSocket, secret_key: SecretKey, database: DatabaseDependency
 ) -> None:
     await websocket.accept()
     close_code = None
     try:
-        await _serve_socket(websocket, config.secret_key.get_secret_value(), database)
+        await _serve_socket(websocket, secret_key, database)
     except* (UnauthorizedError, ValidationError, TimeoutError):
         close_code = INVALID_TOKEN_CLOSE_CODE
     except* (exc.OperationalError, exc.TimeoutError):
